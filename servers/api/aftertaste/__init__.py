@@ -1,0 +1,1 @@
+"""The Aftertaste API: a stateless service that keeps no audio or text."""
