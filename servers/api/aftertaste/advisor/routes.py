@@ -1,0 +1,23 @@
+"""POST /advisor."""
+
+from typing import Annotated, cast
+
+from fastapi import APIRouter, Depends, Request
+
+from aftertaste.advisor.engine import AdvisorEngine
+from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
+
+router = APIRouter()
+
+
+async def get_advisor_engine(request: Request) -> AdvisorEngine:
+    return cast(AdvisorEngine, request.state.advisor_engine)
+
+
+AdvisorEngineDependency = Annotated[AdvisorEngine, Depends(get_advisor_engine)]
+
+
+@router.post("/advisor")
+async def answer_question(body: AdvisorRequest, engine: AdvisorEngineDependency) -> AdvisorResponse:
+    """Answer a question from the reviews in `context`."""
+    return await engine.answer_question(body)
