@@ -1,0 +1,1 @@
+"""POST /transcribe: a voice note becomes readable text."""

@@ -1,0 +1,13 @@
+"""The interface that the built-in and the self-hosted transcription engines implement."""
+
+from collections.abc import Sequence
+from typing import Protocol
+
+
+class TranscriptionEngine(Protocol):
+    async def transcribe_audio(self, audio: bytes, vocabulary: Sequence[str]) -> str:
+        """Return the text spoken in `audio`, an MP4 file, or "" when it holds no words.
+
+        `vocabulary` lists the user's names and must not affect any other call. Raises ApiError.
+        """
+        ...
