@@ -1,0 +1,51 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Advisor: undefined;
+  Search: undefined;
+  Settings: undefined;
+};
+
+/** What the Review Editor opens: a typed review, a voice draft or a saved review. */
+export type EditorTarget =
+  | { kind: 'new'; restaurantId?: string }
+  | { kind: 'draft'; draftId: string }
+  | { kind: 'saved'; reviewId: string };
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Record: { restaurantId?: string };
+  Processing: { draftId: string };
+  ReviewEditor: EditorTarget;
+  RestaurantDetail: { restaurantId: string };
+  RestaurantEditor: { restaurantId?: string };
+  ReviewDetail: { reviewId: string };
+  Person: { personKey: string };
+  Drafts: undefined;
+  Privacy: undefined;
+  Licences: undefined;
+  DeleteAllData: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;
+
+declare global {
+  // React Navigation reads the root route types from this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
