@@ -17,6 +17,9 @@ class ErrorCode(StrEnum):
     AUDIO_TOO_LONG = "audio_too_long"
     NO_SPEECH = "no_speech"
     NOT_FOUND = "not_found"
+    METHOD_NOT_ALLOWED = "method_not_allowed"
+    INTERNAL_ERROR = "internal_error"
+    UPLOAD_TIMEOUT = "upload_timeout"
     RATE_LIMITED = "rate_limited"
     OVERLOADED = "overloaded"
     ENGINE_UNAVAILABLE = "engine_unavailable"
@@ -31,6 +34,9 @@ STATUS_BY_CODE = {
     ErrorCode.AUDIO_TOO_LONG: HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
     ErrorCode.NO_SPEECH: HTTPStatus.UNPROCESSABLE_ENTITY,
     ErrorCode.NOT_FOUND: HTTPStatus.NOT_FOUND,
+    ErrorCode.METHOD_NOT_ALLOWED: HTTPStatus.METHOD_NOT_ALLOWED,
+    ErrorCode.INTERNAL_ERROR: HTTPStatus.INTERNAL_SERVER_ERROR,
+    ErrorCode.UPLOAD_TIMEOUT: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.RATE_LIMITED: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.OVERLOADED: HTTPStatus.SERVICE_UNAVAILABLE,
     ErrorCode.ENGINE_UNAVAILABLE: HTTPStatus.SERVICE_UNAVAILABLE,

@@ -1,0 +1,1 @@
+"""ASGI middleware that runs before FastAPI parses a request body."""

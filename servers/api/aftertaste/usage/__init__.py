@@ -1,0 +1,1 @@
+"""The rate limit and the usage totals: the only data that the server stores."""

@@ -1,0 +1,1 @@
+"""Development tooling. The `aftertaste` package imports nothing from here."""
