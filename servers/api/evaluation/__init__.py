@@ -1,0 +1,1 @@
+"""Measures the accuracy of the AI routes through HTTP: `python -m evaluation --help`."""

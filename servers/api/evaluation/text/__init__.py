@@ -1,0 +1,1 @@
+"""Scores `POST /structure` on spoken-style notes and on real written reviews."""
