@@ -29,8 +29,8 @@ MEBIBYTE = 1024 * 1024
 MAX_BODY_BYTES_BY_PATH = {
     "/transcribe": 16 * MEBIBYTE,
     "/structure": 1 * MEBIBYTE,
-    "/summary": 16 * MEBIBYTE,
-    "/advisor": 16 * MEBIBYTE,
+    "/summary": 4 * MEBIBYTE,
+    "/advisor": 4 * MEBIBYTE,
 }
 
 

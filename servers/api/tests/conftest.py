@@ -1,12 +1,13 @@
 """Fixtures that every test directory can use."""
 
 from collections.abc import Callable, Iterator
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 
 import pytest
 from fastapi.testclient import TestClient
 
 from aftertaste.app import create_app
+from aftertaste.database import Database
 from aftertaste.settings import Settings
 from dev.databases import create_temporary_database
 
@@ -21,6 +22,20 @@ def database_url() -> Iterator[str]:
     """A migrated database that only this test run uses."""
     with create_temporary_database() as url:
         yield url
+
+
+@pytest.fixture
+def empty_database_url() -> Iterator[str]:
+    """A migrated database that only one test uses."""
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def empty_database(settings: Settings, empty_database_url: str) -> Iterator[Database]:
+    database = Database(settings.model_copy(update={"database_url": empty_database_url}))
+    with closing(database):
+        yield database
 
 
 @pytest.fixture(scope="session")
