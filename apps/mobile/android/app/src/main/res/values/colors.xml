@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FFFFFF</color>
+    <color name="primary">#0068DB</color>
+</resources>
