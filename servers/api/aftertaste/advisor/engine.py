@@ -1,9 +1,29 @@
 """The interface that the built-in and the Ollama Advisor engines implement."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Protocol
 
-from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
+from aftertaste.advisor.question.parser import Question
+from aftertaste.history.records import RestaurantRecord
+
+
+@dataclass(frozen=True)
+class AdvisorQuery:
+    question: Question
+    open_restaurants: Sequence[RestaurantRecord]
+    closed_restaurants: Sequence[RestaurantRecord]
+
+
+@dataclass(frozen=True)
+class Reply:
+    """An engine's answer before the guards. `text` must not name a closed restaurant."""
+
+    text: str
+    restaurant_ids: Sequence[str] = ()
+    # The guards announce these as closed, in a sentence before `text`.
+    closed_restaurants: Sequence[RestaurantRecord] = ()
 
 
 class AdvisorEngine(Protocol):
-    async def answer_question(self, request: AdvisorRequest) -> AdvisorResponse: ...
+    async def answer_query(self, query: AdvisorQuery) -> Reply: ...

@@ -5,6 +5,7 @@ from typing import Annotated, cast
 from fastapi import APIRouter, Depends, Request
 
 from aftertaste.advisor.engine import AdvisorEngine
+from aftertaste.advisor.guards import answer_with_guards
 from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
 
 router = APIRouter()
@@ -20,4 +21,4 @@ AdvisorEngineDependency = Annotated[AdvisorEngine, Depends(get_advisor_engine)]
 @router.post("/advisor")
 async def answer_question(body: AdvisorRequest, engine: AdvisorEngineDependency) -> AdvisorResponse:
     """Answer a question from the reviews in `context`."""
-    return await engine.answer_question(body)
+    return await answer_with_guards(engine, body)

@@ -1,14 +1,110 @@
-"""The built-in Advisor engine."""
+"""The built-in Advisor engine: selects the reviews that a question is about, then an answer."""
 
-from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
+from collections.abc import Callable, Sequence
+from dataclasses import replace
+
+from fastapi.concurrency import run_in_threadpool
+
+from aftertaste.advisor.answers import dishes, people, rankings, restaurant, unanswered, visits
+from aftertaste.advisor.answers.intents import Intent, classify_question
+from aftertaste.advisor.answers.scope import Scope, build_scope
+from aftertaste.advisor.engine import AdvisorQuery, Reply
+from aftertaste.history.grammar import format_date, join_sentences
+from aftertaste.history.ratings import describe_average
+from aftertaste.history.records import RestaurantRecord
+
+
+def list_closed_restaurants(scope: Scope) -> Reply:
+    if not scope.closed_restaurants:
+        return Reply(scope.introduce("You haven’t marked any place as closed."))
+    return Reply("", closed_restaurants=scope.closed_restaurants)
+
+
+ANSWERS: dict[Intent, Callable[[Scope], Reply]] = {
+    Intent.UNSUPPORTED: unanswered.decline_question,
+    Intent.VERDICT: restaurant.give_verdict,
+    Intent.ORDER_AT: restaurant.answer_for_each(restaurant.write_order_advice),
+    Intent.SKIP_AT: restaurant.answer_for_each(restaurant.write_skip_advice),
+    Intent.ORDER_AND_SKIP_AT: restaurant.answer_for_each(restaurant.write_order_and_skip_advice),
+    Intent.TREND_AT: restaurant.answer_for_each(restaurant.write_trend),
+    Intent.COMPARISON: rankings.compare_restaurants,
+    Intent.DISH: dishes.answer_about_dishes,
+    Intent.PERSON_LIKES: people.list_person_likes,
+    Intent.PERSON_DISLIKES: people.list_person_dislikes,
+    Intent.RECOMMENDATION: rankings.recommend_restaurant,
+    Intent.BEST_RESTAURANTS: rankings.list_best_restaurants,
+    Intent.WORST_RESTAURANTS: rankings.list_worst_restaurants,
+    Intent.BEST_DISHES: dishes.list_best_dishes,
+    Intent.WORST_DISHES: dishes.list_worst_dishes,
+    Intent.LAPSED: rankings.list_lapsed_restaurants,
+    Intent.NEW: rankings.suggest_change,
+    Intent.MOST_VISITED: visits.name_most_visited,
+    Intent.MOST_ORDERED: dishes.list_most_ordered,
+    Intent.TRENDS: visits.list_trends,
+    Intent.LAST_VISIT: visits.describe_last_visit,
+    Intent.VISIT_COUNT: visits.count_visits,
+    Intent.COMPANIONS: people.list_companions,
+    Intent.CLOSED: list_closed_restaurants,
+}
 
 
 class RuleAdvisorEngine:
-    async def answer_question(self, request: AdvisorRequest) -> AdvisorResponse:
-        open_reviews = [review for review in request.context if not review.closed]
-        if not open_reviews:
-            return AdvisorResponse(answer="Add a few reviews first.", cited_restaurant_ids=[])
-        best = max(open_reviews, key=lambda review: review.rating)
-        return AdvisorResponse(
-            answer=f"Go to {best.restaurant}.", cited_restaurant_ids=[best.restaurant_id]
-        )
+    async def answer_query(self, query: AdvisorQuery) -> Reply:
+        return await run_in_threadpool(build_reply, query)
+
+
+def build_reply(query: AdvisorQuery) -> Reply:
+    question = query.question
+    restaurants = [*query.open_restaurants, *query.closed_restaurants]
+    if not restaurants:
+        return Reply("Add a few reviews first, and I’ll answer from them.")
+    named_ids = question.get_identifiers("restaurant")
+    named_open = [record for record in query.open_restaurants if record.id in named_ids]
+    if named_ids and not named_open:
+        return answer_about_closed(query)
+
+    scope = build_scope(question, restaurants)
+    intent = classify_question(question, len(scope.restaurants) if named_ids else 0)
+    subject = next((term for term in question.unknown_terms if term.is_subject), None)
+    if subject or intent == Intent.UNSUPPORTED:
+        if note_reply := unanswered.search_skip_notes(scope, question.unknown_terms):
+            return note_reply
+        if intent == Intent.UNSUPPORTED or subject is None:
+            return unanswered.decline_question(scope)
+        return unanswered.report_unknown_subject(subject)
+    if not scope.restaurants:
+        return unanswered.report_empty_scope(scope, named_open)
+
+    reply = ANSWERS[intent](scope)
+    qualifier = next((term for term in question.unknown_terms if term.is_qualifier), None)
+    if qualifier:
+        caveat = f"Your reviews don’t mention “{qualifier.text}”, so this goes by all of them."
+        return replace(reply, text=join_sentences(caveat, reply.text))
+    return reply
+
+
+def answer_about_closed(query: AdvisorQuery) -> Reply:
+    """Follow the guards' notice with the diner's record there, and an open alternative."""
+    question = query.question
+    named_ids = question.get_identifiers("restaurant")
+    named = [record for record in query.closed_restaurants if record.id in named_ids]
+    history = None
+    if len(named) == 1:
+        date = format_date(named[0].latest_visit.date, question.current_date)
+        occasion = date if len(named[0].visits) == 1 else f"the last {date}"
+        history = f"You gave it {describe_average(named[0])}, {occasion}."
+    alternative = find_alternative(query.open_restaurants, question.get_identifiers("dish"))
+    if alternative is None:
+        return Reply(history or "")
+    return Reply(join_sentences(history, alternative.text), alternative.restaurant_ids)
+
+
+def find_alternative(
+    restaurants: Sequence[RestaurantRecord], dish_keys: frozenset[str]
+) -> Reply | None:
+    if liked := dishes.rank_served_dishes(dishes.collect_dishes(restaurants, dish_keys), "liked"):
+        return dishes.build_reply(f"Try {liked[0].describe()} instead.", liked[:1])
+    best = next(filter(rankings.is_good, rankings.rank_restaurants(restaurants)), None)
+    if best is None:
+        return None
+    return Reply(f"Try {best.name} instead: {rankings.describe_case(best)}.", [best.id])

@@ -2,8 +2,10 @@
 
 from typing import Protocol
 
-from aftertaste.summary.schemas import SummaryRequest
+from aftertaste.history.records import RestaurantRecord
 
 
 class SummaryEngine(Protocol):
-    async def summarize_reviews(self, request: SummaryRequest) -> str: ...
+    async def summarize_restaurant(self, restaurant: RestaurantRecord) -> str:
+        """Return two to four sentences about `restaurant`, which is open."""
+        ...

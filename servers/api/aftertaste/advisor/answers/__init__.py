@@ -1,0 +1,1 @@
+"""The answers of the built-in Advisor, one module for each subject."""

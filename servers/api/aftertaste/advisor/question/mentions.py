@@ -1,0 +1,149 @@
+"""Recognition of the diner's restaurants, dishes, people and areas in a question."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from aftertaste.advisor.question.lexicon import (
+    GRAMMAR,
+    QUESTION_WORDS,
+    correct_typo,
+    is_food_word,
+)
+from aftertaste.advisor.question.name_index import (
+    OPTIONAL_WORDS,
+    IndexedName,
+    NameIndex,
+    NameKind,
+    build_compact_form,
+)
+from aftertaste.advisor.question.tokens import Token, find_runs, follows_marker
+
+MAX_TYPO_SPAN_WORDS = 6
+# An edit costs this many matched characters when overlapping candidates are compared.
+TYPO_PENALTY = 2
+WHOLE_NAME_PRIORITY: tuple[NameKind, ...] = ("restaurant", "person", "area", "dish")
+FOOD_WORD_PRIORITY: tuple[NameKind, ...] = ("dish", "restaurant", "area", "person")
+
+
+@dataclass(frozen=True)
+class Mention:
+    kind: NameKind
+    # More than one when the words fit several names, as "curry" fits every curry.
+    identifiers: frozenset[str]
+    span: range
+
+
+def find_mentions(tokens: Sequence[Token], index: NameIndex) -> list[Mention]:
+    """Return the mentions in question order. Whole names take precedence over parts of names."""
+    mentions: list[Mention] = []
+    free_indexes = set(range(len(tokens)))
+    candidates = sorted(generate_whole_names(tokens, index), key=lambda pair: -pair[0])
+    for _, mention in candidates:
+        if free_indexes.issuperset(mention.span):
+            mentions.append(mention)
+            free_indexes.difference_update(mention.span)
+    name_word_indexes = [i for i in free_indexes if could_be_name_word(tokens, i, index)]
+    for run in find_runs(tokens, name_word_indexes):
+        mentions.extend(find_partial_names(tokens, run, index))
+    return sorted(mentions, key=lambda mention: mention.span.start)
+
+
+def generate_whole_names(
+    tokens: Sequence[Token], index: NameIndex
+) -> Iterator[tuple[int, Mention]]:
+    """Yield each span that spells a whole name, with a score for the choice between overlaps."""
+    for start in range(len(tokens)):
+        for stop in range(start + 1, len(tokens) + 1):
+            span, span_tokens = range(start, stop), tokens[start:stop]
+            form = build_compact_form([token.key for token in span_tokens])
+            if len(form) > index.max_form_length + TYPO_PENALTY:
+                break
+            names, typo_count = index.find_whole_name(form, may_hold_typo(span_tokens))
+            names = {name for name in names if is_used_as_name(tokens, span, name)}
+            if names:
+                mention = build_mention(tokens, span, names, WHOLE_NAME_PRIORITY, index)
+                yield len(form) - TYPO_PENALTY * typo_count, mention
+
+
+def may_hold_typo(span_tokens: Sequence[Token]) -> bool:
+    if len(span_tokens) == 1:
+        return span_tokens[0].known_form is None and not is_food_word(span_tokens[0].key)
+    return len(span_tokens) <= MAX_TYPO_SPAN_WORDS and any(
+        token.word not in QUESTION_WORDS for token in span_tokens
+    )
+
+
+def is_used_as_name(tokens: Sequence[Token], span: range, name: IndexedName) -> bool:
+    """Distinguish a name made of question words, such as "The Good Place", from those words."""
+    span_tokens = tokens[span.start : span.stop]
+    name_words = name.key.split()
+    if any(t.key in OPTIONAL_WORDS - set(name_words) for t in (span_tokens[0], span_tokens[-1])):
+        return False
+    if not all(token.word in QUESTION_WORDS for token in span_tokens):
+        return True
+    if all(token.is_capitalized for token in span_tokens if token.key not in OPTIONAL_WORDS):
+        return span_tokens[0].key != "i"
+    if follows_marker(tokens, span.start, GRAMMAR[f"{name.kind}_marker"]):
+        return len(span) > 1 or tokens[span.start - 1].word not in GRAMMAR["determiner"]
+    is_verbatim = [token.key for token in span_tokens] == name_words
+    return is_verbatim and len(span) == len(tokens)
+
+
+def could_be_name_word(tokens: Sequence[Token], token_index: int, index: NameIndex) -> bool:
+    token = tokens[token_index]
+    if token.known_form is None:
+        return bool(index.find_by_word(token.key)) or correct_typo(token.key) is None
+    # An everyday word stands for a name only in a name's position, as in "at the corner".
+    return (
+        token.word not in QUESTION_WORDS
+        and any(name.kind != "dish" for name in index.find_by_word(token.key))
+        and (token.is_capitalized or follows_marker(tokens, token_index, ("at", "from", "near")))
+    )
+
+
+def find_partial_names(tokens: Sequence[Token], run: range, index: NameIndex) -> list[Mention]:
+    """Match a run of name words as part of one name, or as a dish with words before it."""
+    words = [tokens[i].key for i in run]
+    is_food = is_food_word(words[-1])
+    names = index.find_by_words(words, allow_typos=len(words) > 1 or not is_food)
+    if len(words) == 1:
+        names = names | index.find_by_category(words[0])
+    if names:
+        priority = FOOD_WORD_PRIORITY if is_food else WHOLE_NAME_PRIORITY
+        return [build_mention(tokens, run, names, priority, index)]
+    if len(words) == 1 or follows_marker(tokens, run.start, ("at", "from")):
+        return []
+    # "Golden Dragon" must not match "Golden Wok", but "lamb curry" may match the other curries.
+    head = find_partial_names(tokens, run[-1:], index)
+    if not head or head[0].kind != "dish":
+        return []
+    modifiers = find_partial_names(tokens, run[:-1], index)
+    others = [mention for mention in modifiers if mention.kind != "dish"]
+    return [*others, Mention("dish", head[0].identifiers, run[-1:] if others else run)]
+
+
+def build_mention(
+    tokens: Sequence[Token],
+    span: range,
+    names: set[IndexedName],
+    priority: Sequence[NameKind],
+    index: NameIndex,
+) -> Mention:
+    """Choose one kind among `names`, by the preceding word or else by `priority`."""
+    kinds = [kind for kind in priority if any(name.kind == kind for name in names)]
+    marked = [kind for kind in kinds if follows_marker(tokens, span.start, get_markers(kind))]
+    kind = (marked or kinds)[0]
+    matching = {name for name in names if name.kind == kind}
+    if kind in ("dish", "area"):
+        # "Dumplings" covers "Pork dumplings", and "Soho" covers "Soho, London".
+        words = [tokens[i].key for i in span]
+        matching |= index.find_by_words(words)
+        if len(words) == 1:
+            matching |= index.find_by_category(words[0])
+    identifiers = frozenset(name.identifier for name in matching if name.kind == kind)
+    return Mention(kind, identifiers, span)
+
+
+def get_markers(kind: NameKind) -> Sequence[str]:
+    """Return the words that settle the kind of an ambiguous name."""
+    return ("at", "from", "to") if kind == "restaurant" else GRAMMAR[f"{kind}_marker"]

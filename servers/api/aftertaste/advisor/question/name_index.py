@@ -1,0 +1,96 @@
+"""Lookup of the diner's restaurants, dishes, people and areas by whole name or by word."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from functools import cache
+from typing import Literal, NamedTuple
+
+from aftertaste.advisor.question.lexicon import CATEGORY_PHRASES
+from aftertaste.advisor.question.spelling import find_closest, stem_word
+from aftertaste.history.people import RELATION_KEYS
+from aftertaste.history.records import RestaurantRecord
+from aftertaste.name_key import build_name_key
+
+NameKind = Literal["restaurant", "dish", "person", "area"]
+# Words that people add to a name, or leave out of it, without meaning another name.
+OPTIONAL_WORDS = frozenset({"the", "and", "n"})
+MIN_UNSPACED_PART_LENGTH = 2
+
+
+class IndexedName(NamedTuple):
+    kind: NameKind
+    # A restaurant's id, or the name key of a dish, person or area.
+    identifier: str
+    key: str
+
+
+def build_compact_form(words: Sequence[str]) -> str:
+    """Join `words` so that spacing, optional words and a final plural make no difference."""
+    required_words = [word for word in words if word not in OPTIONAL_WORDS] or words
+    return stem_word("".join(required_words))
+
+
+def collect_names(restaurants: Sequence[RestaurantRecord]) -> set[IndexedName]:
+    names = set()
+    for restaurant in restaurants:
+        names.add(IndexedName("restaurant", restaurant.id, build_name_key(restaurant.name)))
+        if area_key := build_name_key(restaurant.area or ""):
+            names.add(IndexedName("area", area_key, area_key))
+        names.update(IndexedName("dish", dish.key, dish.key) for dish in restaurant.dishes)
+        for person in restaurant.people:
+            synonyms = [word for word, key in RELATION_KEYS.items() if key == person.key]
+            names.update(IndexedName("person", person.key, key) for key in synonyms or [person.key])
+    return names
+
+
+class NameIndex:
+    def __init__(self, restaurants: Sequence[RestaurantRecord]) -> None:
+        self._names_by_form: dict[str, set[IndexedName]] = defaultdict(set)
+        self._names_by_stem: dict[str, set[IndexedName]] = defaultdict(set)
+        get_stem = cache(stem_word)
+        for name in collect_names(restaurants):
+            words = name.key.split()
+            self._names_by_form[build_compact_form(words)].add(name)
+            for word in words:
+                self._names_by_stem[get_stem(word)].add(name)
+        self._forms = sorted(self._names_by_form)
+        self._stems = sorted(self._names_by_stem)
+        self.max_form_length = max(map(len, self._forms), default=0)
+
+    def find_whole_name(self, form: str, allow_typos: bool) -> tuple[set[IndexedName], int]:
+        """Return the names with the compact form `form`, and the number of typos in it."""
+        if form in self._names_by_form:
+            return self._names_by_form[form], 0
+        closest = find_closest(form, self._forms) if allow_typos else None
+        return (self._names_by_form[closest[0]], closest[1]) if closest else (set(), 0)
+
+    def find_by_word(self, word: str, allow_typos: bool = False) -> set[IndexedName]:
+        """Return the names that contain `word`."""
+        stem = stem_word(word)
+        if stem in self._names_by_stem:
+            return self._names_by_stem[stem]
+        if not word.isascii():
+            # Chinese, Japanese and Thai put no spaces between words.
+            containing = [other for other in self._stems if is_unspaced_match(word, other)]
+            if containing:
+                return set().union(*(self._names_by_stem[other] for other in containing))
+        closest = find_closest(stem, self._stems) if allow_typos else None
+        return self._names_by_stem[closest[0]] if closest else set()
+
+    def find_by_words(self, words: Iterable[str], allow_typos: bool = False) -> set[IndexedName]:
+        """Return the names that contain all of `words`, of which there is at least one."""
+        return set.intersection(*(self.find_by_word(word, allow_typos) for word in words))
+
+    def find_by_category(self, word: str) -> set[IndexedName]:
+        """Return the dishes of the kind of food that `word` names, such as "pasta"."""
+        return {
+            name
+            for phrase in CATEGORY_PHRASES.get(stem_word(word), [])
+            for name in self.find_by_words(phrase.split())
+            if name.kind == "dish"
+        }
+
+
+def is_unspaced_match(word: str, name_word: str) -> bool:
+    shorter, longer = sorted([word, name_word], key=len)
+    return len(shorter) >= MIN_UNSPACED_PART_LENGTH and not shorter.isascii() and shorter in longer

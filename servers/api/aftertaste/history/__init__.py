@@ -1,0 +1,1 @@
+"""Statistics and wording over the review context, shared by summaries and the Advisor."""
