@@ -6,8 +6,18 @@ import type { DishSummaryTable, RestaurantListingTable } from './schema';
 export type DishSummaryRow = Omit<DishSummaryTable, 'searchId' | 'searchText'>;
 
 export function mapListingRow(row: Selectable<RestaurantListingTable>): RestaurantListing {
-  const { searchId, searchText, recencyKey, closed, topDishes, ...columns } = row;
-  return { ...columns, closed: closed === 1, topDishes: JSON.parse(topDishes) as TopDish[] };
+  return {
+    id: row.id,
+    name: row.name,
+    nameKey: row.nameKey,
+    kind: row.kind,
+    area: row.area,
+    closed: row.closed === 1,
+    reviewCount: row.reviewCount,
+    averageRating: row.averageRating,
+    lastVisitDate: row.lastVisitDate,
+    topDishes: JSON.parse(row.topDishes) as TopDish[],
+  };
 }
 
 export function mapDishSummaryRow(row: DishSummaryRow): DishSummary {

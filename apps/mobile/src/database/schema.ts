@@ -88,6 +88,23 @@ interface SearchIndexTable {
   searchText: string;
 }
 
+/** Has exactly one row. */
+export interface SyncStateTable {
+  /** Incremented by a trigger at every change to a synced record. */
+  revision: number;
+  /** The `revision` that this installation's cloud file holds. */
+  pushedRevision: number;
+  cursor: string | null;
+  /** The time of a "Delete all data" that has not reached the cloud yet. */
+  deleteAllAt: Timestamp | null;
+}
+
+/** A deleted record that has no row in `restaurant` or `review`. */
+export interface SyncMarkerTable extends RecordVersion {
+  type: 'restaurant' | 'review';
+  id: string;
+}
+
 export interface Tables {
   restaurant: RestaurantTable;
   review: ReviewTable;
@@ -104,6 +121,9 @@ export interface Tables {
   };
   setting: { name: string; value: JsonText };
 
+  syncState: SyncStateTable;
+  syncMarker: SyncMarkerTable;
+
   staleRestaurant: { id: string };
   staleReview: { id: string };
   restaurantListing: RestaurantListingTable;
@@ -119,3 +139,8 @@ export interface Tables {
 
 /** The database or an open transaction. Inside a transaction, using the database deadlocks. */
 export type Database = Kysely<Tables>;
+
+export interface Page {
+  offset: number;
+  limit: number;
+}

@@ -1,4 +1,7 @@
-import type { DishSummary, TopDish } from './types';
+import { buildNameKey } from './nameKey';
+import type { DishEntry, DishSummary, TopDish } from './types';
+
+export type NewDishEntry = Omit<DishEntry, 'id'>;
 
 type RankedDish = Pick<DishSummary, 'nameKey' | 'latestVerdict' | 'verdictCounts' | 'meanRating'>;
 
@@ -26,4 +29,24 @@ export function selectTopDishes(dishes: readonly DishSummary[]): TopDish[] {
     topDishes[TOP_DISH_COUNT - 1] = dishToSkip;
   }
   return topDishes.map((dish) => ({ name: dish.name, verdict: dish.latestVerdict }));
+}
+
+/** Merges rows of one name into the first: the later verdict and rating win; notes are joined. */
+export function mergeDuplicateDishes(
+  dishes: readonly Omit<NewDishEntry, 'nameKey'>[],
+): NewDishEntry[] {
+  const dishesByKey = new Map<string, NewDishEntry>();
+  for (const { name, verdict, rating, note } of dishes) {
+    const nameKey = buildNameKey(name);
+    const earlier = dishesByKey.get(nameKey);
+    const notes = new Set([earlier?.note, note].filter(Boolean));
+    dishesByKey.set(nameKey, {
+      name: earlier?.name ?? name,
+      nameKey,
+      verdict,
+      rating: rating ?? earlier?.rating ?? null,
+      note: [...notes].join('; ') || null,
+    });
+  }
+  return [...dishesByKey.values()];
 }

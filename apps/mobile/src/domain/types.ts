@@ -70,6 +70,12 @@ export interface DishSummary {
   lastVisitDate: CalendarDate;
 }
 
+export interface RestaurantDish extends DishSummary {
+  restaurantId: string;
+  restaurantName: string;
+  restaurantClosed: boolean;
+}
+
 export interface Review {
   id: string;
   restaurantId: string;

@@ -8,7 +8,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
-import type { Database } from '../database/schema';
+import type { Database, Page } from '../database/schema';
 import { useDatabase } from './DatabaseContext';
 
 /** The prefix of every query and mutation key over restaurants, reviews and dishes. */
@@ -24,13 +24,12 @@ export function invalidateNotebook(queryClient: QueryClient): Promise<void> {
 export function useNotebookQuery<Result>(
   key: readonly unknown[],
   read: (database: Database) => Promise<Result>,
-  options: { enabled?: boolean; keepsPreviousData?: boolean } = {},
+  options: { keepsPreviousData?: boolean } = {},
 ) {
   const database = useDatabase();
   return useQuery<Result>({
     queryKey: [...NOTEBOOK_KEY, ...key],
     queryFn: () => read(database),
-    enabled: options.enabled,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
   });
 }
@@ -42,7 +41,7 @@ function flattenPages<Item>(data: InfiniteData<Item[]>): Item[] {
 /** A paged query whose `data` is the flat list of the items loaded so far. */
 export function useNotebookList<Item>(
   key: readonly unknown[],
-  readPage: (database: Database, page: { offset: number; limit: number }) => Promise<Item[]>,
+  readPage: (database: Database, page: Page) => Promise<Item[]>,
 ) {
   const database = useDatabase();
   return useInfiniteQuery({
@@ -66,6 +65,6 @@ export function useNotebookMutation<Variables, Result>(
   return useMutation({
     mutationKey: [...NOTEBOOK_KEY, name],
     mutationFn: (variables: Variables) => write(database, variables),
-    onSuccess: () => invalidateNotebook(queryClient),
+    onSettled: () => invalidateNotebook(queryClient),
   });
 }

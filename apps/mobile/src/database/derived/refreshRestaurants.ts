@@ -76,5 +76,10 @@ export async function refreshRestaurants(transaction: Database): Promise<void> {
     };
   });
   await insertRows(transaction, 'restaurantListing', listings, ['id']);
+  // No new summary can replace one whose last review is gone.
+  await sql`
+    UPDATE restaurant SET summary = NULL, summaryAt = NULL
+    WHERE id IN (SELECT id FROM restaurantListing WHERE id IN ${STALE_IDS} AND reviewCount = 0)
+  `.execute(transaction);
   await transaction.deleteFrom('staleRestaurant').execute();
 }

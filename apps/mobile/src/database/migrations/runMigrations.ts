@@ -3,9 +3,12 @@ import { sql } from 'kysely';
 import type { Database } from '../schema';
 import { DERIVED_TABLE_STATEMENTS } from './001-derivedTables';
 import { RECORD_TABLE_STATEMENTS } from './001-recordTables';
+import { SYNC_TABLE_STATEMENTS } from './001-syncTables';
 
 /** The statements at index N take `user_version` from N to N + 1. Append; never edit a released one. */
-const MIGRATIONS = [[...RECORD_TABLE_STATEMENTS, ...DERIVED_TABLE_STATEMENTS]];
+const MIGRATIONS = [
+  [...RECORD_TABLE_STATEMENTS, ...DERIVED_TABLE_STATEMENTS, ...SYNC_TABLE_STATEMENTS],
+];
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number) {

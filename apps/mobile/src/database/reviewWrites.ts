@@ -1,0 +1,131 @@
+import { v5 as deriveUuid } from 'uuid';
+
+import { mergeDuplicateDishes, type NewDishEntry } from '../domain/dishes';
+import { buildNameKey } from '../domain/nameKey';
+import type { Review } from '../domain/types';
+import { dishNameSchema, reviewSchema, type ReviewValues } from '../domain/validation';
+import { deleteDraft } from './drafts';
+import { insertRows } from './jsonRows';
+import { resolveRestaurant } from './restaurantWrites';
+import { listReviews } from './reviewQueries';
+import { runNotebookTransaction } from './runNotebookTransaction';
+import type { Database } from './schema';
+import { writeReviewTombstone } from './tombstones';
+import { deleteUnsavedInput } from './unsavedInput';
+import { buildNextVersion } from './versions';
+
+export interface SaveReviewRequest {
+  /** Chosen by the caller, so that repeating a save updates the review and adds no duplicate. */
+  reviewId: string;
+  values: ReviewValues;
+  /** The draft whose audio and transcript the review takes over. The draft is removed. */
+  draftId?: string;
+  /** For an edit, the review as it was opened. It restores a review that was deleted since. */
+  editedReview?: Pick<Review, 'source' | 'transcript' | 'createdAt'>;
+  /** The unsaved input to remove. */
+  unsavedInputKey?: string;
+}
+
+export interface RenameDishRequest {
+  restaurantId: string;
+  nameKey: string;
+  newName: string;
+}
+
+function findReviewRow(transaction: Database, reviewId: string) {
+  return transaction.selectFrom('review').selectAll().where('id', '=', reviewId).executeTakeFirst();
+}
+
+async function replaceDishes(transaction: Database, reviewId: string, dishes: NewDishEntry[]) {
+  await transaction.deleteFrom('dishEntry').where('reviewId', '=', reviewId).execute();
+  const rows = dishes.map((dish, position) => ({ reviewId, position, ...dish }));
+  await insertRows(transaction, 'dishEntry', rows);
+}
+
+/** An edit whose row is purged gets another id, because sync keeps the old one as deleted. */
+async function resolveReviewId(transaction: Database, request: SaveReviewRequest) {
+  const isPurged = request.editedReview && !(await findReviewRow(transaction, request.reviewId));
+  return isPurged ? deriveUuid(request.reviewId, deriveUuid.URL) : request.reviewId;
+}
+
+/** Validates and saves a review in one transaction. Rejects with a `ZodError` if it is invalid. */
+export async function saveReview(
+  database: Database,
+  request: SaveReviewRequest,
+): Promise<{ reviewId: string; restaurantId: string }> {
+  const values = reviewSchema.parse(request.values);
+  const { draftId, editedReview, unsavedInputKey } = request;
+  return runNotebookTransaction(database, async (transaction) => {
+    const reviewId = await resolveReviewId(transaction, request);
+    const stored = await findReviewRow(transaction, reviewId);
+    const draft = draftId === undefined ? null : await deleteDraft(transaction, draftId);
+    const restaurantId = await resolveRestaurant(
+      transaction,
+      {
+        name: values.restaurantName,
+        kind: values.restaurantKind ?? values.mode,
+        area: values.restaurantArea,
+      },
+      values.mode,
+    );
+    const version = buildNextVersion(stored?.updatedAt);
+    const original = stored ?? editedReview;
+    const row = {
+      id: reviewId,
+      restaurantId,
+      visitDate: values.visitDate,
+      mode: values.mode,
+      rating: values.rating,
+      forWhom: values.forWhom || null,
+      worked: values.worked || null,
+      skip: values.skip || null,
+      notes: values.notes || null,
+      source: draft ? 'voice' : (original?.source ?? 'typed'),
+      transcript: draft?.transcript ?? stored?.transcript ?? editedReview?.transcript ?? null,
+      audioPath: draft?.audioPath ?? stored?.audioPath ?? null,
+      createdAt: original?.createdAt ?? version.updatedAt,
+      deleted: 0 as const,
+      ...version,
+    };
+    await insertRows(transaction, 'review', [row], ['id']);
+    await replaceDishes(transaction, reviewId, mergeDuplicateDishes(values.dishes));
+    if (unsavedInputKey !== undefined) {
+      await deleteUnsavedInput(transaction, unsavedInputKey);
+    }
+    return { reviewId, restaurantId };
+  });
+}
+
+/** Deletes the review, and returns the audio files that it held. */
+export function deleteReview(database: Database, reviewId: string): Promise<string[]> {
+  return runNotebookTransaction(database, async (transaction) => {
+    const review = await findReviewRow(transaction, reviewId);
+    if (!review || review.deleted) {
+      return [];
+    }
+    await writeReviewTombstone(transaction, reviewId, buildNextVersion(review.updatedAt));
+    return review.audioPath === null ? [] : [review.audioPath];
+  });
+}
+
+/** Renames a dish in every review of one restaurant. An existing dish of that name is merged. */
+export async function renameDish(database: Database, request: RenameDishRequest): Promise<void> {
+  const newName = dishNameSchema.parse(request.newName);
+  const affectedKeys = [request.nameKey, buildNameKey(newName)];
+  const needsRename = (dish: NewDishEntry) =>
+    affectedKeys.includes(dish.nameKey) && dish.name !== newName;
+  await runNotebookTransaction(database, async (transaction) => {
+    const reviews = await listReviews(transaction, { restaurantId: request.restaurantId });
+    for (const review of reviews.filter(({ dishes }) => dishes.some(needsRename))) {
+      const dishes = review.dishes.map((dish) =>
+        needsRename(dish) ? { ...dish, name: newName } : dish,
+      );
+      await replaceDishes(transaction, review.id, mergeDuplicateDishes(dishes));
+      await transaction
+        .updateTable('review')
+        .set(buildNextVersion(review.updatedAt))
+        .where('id', '=', review.id)
+        .execute();
+    }
+  });
+}
