@@ -1,6 +1,6 @@
 /** Runs the steps of a release build that need neither Xcode nor the Android SDK. */
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,13 +16,20 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
-/** Returns the command's standard output. Throws if its exit status is not 0. */
+/** Returns the command's standard output. If the command fails, prints its output and exits. */
 function runCommand(command: string, commandArguments: string[]): string {
-  return execFileSync(command, commandArguments, {
+  const { status, stdout, error } = spawnSync(command, commandArguments, {
     cwd: APP_DIRECTORY,
     encoding: 'utf8',
     env: { ...process.env, API_BASE_URL },
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (error) throw error;
+  if (status !== 0) {
+    console.error(`${stdout}\n${command} ${commandArguments.join(' ')} exited with ${status}.`);
+    process.exit(1);
+  }
+  return stdout;
 }
 
 function runAutolinking(): NativeLibrary[] {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { AudioQualityType, createSound } from 'react-native-nitro-sound';
+import { createSound, type AudioSet } from 'react-native-nitro-sound';
 
 import type { PlaybackListener, Player, Recorder } from '../services/types';
 import { createAppDirectories } from './fileSystem';
@@ -7,7 +7,7 @@ import { createAppDirectories } from './fileSystem';
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SILENCE_DBFS = -60;
 // Mono AAC at 22.05 kHz and 64 kbit/s. iOS release builds can corrupt the numeric options.
-const AUDIO_SETTINGS = { AudioQuality: AudioQualityType.LOW };
+const AUDIO_SETTINGS: AudioSet = { AudioQuality: 'low' };
 const IS_METERING_ENABLED = true;
 
 function convertDbfsToLevel(dbfs = SILENCE_DBFS): number {

@@ -5,7 +5,6 @@ import { FakeSound } from './fakes/FakeSound';
 
 jest.mock('react-native-fs', () => jest.requireActual<{ fakeFs: object }>('./fakes/fakeFs').fakeFs);
 jest.mock('react-native-nitro-sound', () => ({
-  AudioQualityType: { LOW: 'low' },
   createSound: () => mockSound,
 }));
 
