@@ -10,6 +10,8 @@ from aftertaste.settings import Settings
 
 # The app abandons an upload after 60 seconds, so no client waits longer than this.
 SHUTDOWN_TIMEOUT_SECONDS = 60
+# Longer than the usual 60 seconds of a proxy, which would otherwise reuse a closing connection.
+KEEP_ALIVE_SECONDS = 75
 
 
 def main() -> None:
@@ -29,6 +31,7 @@ def main() -> None:
         access_log=False,
         server_header=False,
         forwarded_allow_ips=settings.trusted_proxies,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 

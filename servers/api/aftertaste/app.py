@@ -13,6 +13,7 @@ from aftertaste.advisor import routes as advisor_routes
 from aftertaste.database import Database
 from aftertaste.error_handlers import describe_error_responses, register_error_handlers
 from aftertaste.middleware.admission import AdmissionMiddleware
+from aftertaste.middleware.body_limits import BODY_LIMITS_BY_PATH
 from aftertaste.middleware.errors import ErrorMiddleware
 from aftertaste.middleware.usage import UsageMiddleware
 from aftertaste.settings import Settings
@@ -24,14 +25,6 @@ from aftertaste.transcription.factory import open_transcription_engine
 from aftertaste.usage.maintenance import run_maintenance
 from aftertaste.usage.rate_limiter import RateLimiter
 from aftertaste.usage.recorder import UsageRecorder
-
-MEBIBYTE = 1024 * 1024
-MAX_BODY_BYTES_BY_PATH = {
-    "/transcribe": 16 * MEBIBYTE,
-    "/structure": 1 * MEBIBYTE,
-    "/summary": 4 * MEBIBYTE,
-    "/advisor": 4 * MEBIBYTE,
-}
 
 
 @asynccontextmanager
@@ -58,7 +51,7 @@ async def open_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
 
 def configure_multipart_parser() -> None:
     # Starlette writes an uploaded file to disk once it exceeds this size.
-    MultiPartParser.spool_max_size = MAX_BODY_BYTES_BY_PATH["/transcribe"]
+    MultiPartParser.spool_max_size = BODY_LIMITS_BY_PATH["/transcribe"].max_bytes
     # The parser's warnings about a malformed body quote bytes of that body.
     logging.getLogger("python_multipart").setLevel(logging.CRITICAL)
 
@@ -82,9 +75,9 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     register_error_handlers(app)
 
     # The middleware added last runs first.
-    app.add_middleware(AdmissionMiddleware, MAX_BODY_BYTES_BY_PATH, settings)
+    app.add_middleware(AdmissionMiddleware, settings)
     app.add_middleware(ErrorMiddleware)
-    app.add_middleware(UsageMiddleware, MAX_BODY_BYTES_BY_PATH.keys())
+    app.add_middleware(UsageMiddleware)
 
     error_responses = describe_error_responses(
         HTTPStatus.REQUEST_ENTITY_TOO_LARGE,

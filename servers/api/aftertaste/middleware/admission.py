@@ -5,7 +5,7 @@ Each route has its own capacity, so a saturated route does not delay or reject t
 
 import asyncio
 from collections import deque
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager, suppress
 from datetime import UTC, datetime
 
@@ -13,11 +13,16 @@ from starlette.requests import ClientDisconnect, Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from aftertaste.errors import ApiError, ErrorCode
+from aftertaste.middleware.body_limits import BODY_LIMITS_BY_PATH, MEBIBYTE, BodyLimit
 from aftertaste.middleware.disconnect import run_until_disconnect
 from aftertaste.settings import Settings
 from aftertaste.usage.rate_limiter import RateLimiter
 
-MAX_BUFFERED_BYTES_PER_ROUTE = 64 * 1024 * 1024
+MAX_BUFFERED_BYTES_PER_ROUTE = 64 * MEBIBYTE
+
+
+def is_ai_request(scope: Scope) -> bool:
+    return scope.get("method") == "POST" and scope["path"] in BODY_LIMITS_BY_PATH
 
 
 class Capacity:
@@ -40,16 +45,18 @@ class Capacity:
             self._reserved_amount -= amount
 
 
-class RouteLimits:
-    def __init__(self, max_body_bytes: int, settings: Settings) -> None:
-        self._max_body_bytes = max_body_bytes
+class RouteAdmission:
+    def __init__(self, body_limit: BodyLimit, settings: Settings) -> None:
+        self._body_limit = body_limit
+        self._body_format = body_limit.body_format
         self._upload_timeout_seconds = settings.upload_timeout_seconds
         self._requests = Capacity(settings.max_concurrent_requests, "concurrent requests")
         self._buffered_bytes = Capacity(MAX_BUFFERED_BYTES_PER_ROUTE, "buffered bytes")
 
     async def admit_request(self, request: Request, reservations: ExitStack) -> deque[bytes]:
         """Apply every limit and return the body. Closing `reservations` frees the capacity."""
-        self._check_body_size(int(request.headers.get("content-length", 0)))
+        self._body_limit.check_size(int(request.headers.get("content-length", 0)))
+        self._body_format.check_content_type(request.headers.get("content-type", ""))
         reservations.enter_context(self._requests.reserve(1))
         rate_limiter: RateLimiter = request.state.rate_limiter
         client_address = request.client.host if request.client else ""
@@ -66,34 +73,28 @@ class RouteLimits:
         body_size = 0
         async for chunk in request.stream():
             body_size += len(chunk)
-            self._check_body_size(body_size)
+            self._body_limit.check_size(body_size)
             # Received bytes count, not declared ones, so a stalled upload reserves nothing.
             reservations.enter_context(self._buffered_bytes.reserve(len(chunk)))
             chunks.append(chunk)
+        self._body_format.check_delimiter_count(chunks)
         return chunks
-
-    def _check_body_size(self, body_size: int) -> None:
-        if body_size > self._max_body_bytes:
-            detail = f"The body exceeds {self._max_body_bytes} bytes."
-            raise ApiError(ErrorCode.BODY_TOO_LARGE, detail)
 
 
 class AdmissionMiddleware:
-    def __init__(
-        self, app: ASGIApp, max_body_bytes_by_path: Mapping[str, int], settings: Settings
-    ) -> None:
+    def __init__(self, app: ASGIApp, settings: Settings) -> None:
         self._app = app
-        self._limits_by_path = {
-            path: RouteLimits(max_body_bytes, settings)
-            for path, max_body_bytes in max_body_bytes_by_path.items()
+        self._admissions_by_path = {
+            path: RouteAdmission(body_limit, settings)
+            for path, body_limit in BODY_LIMITS_BY_PATH.items()
         }
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or scope["path"] not in self._limits_by_path:
+        if not is_ai_request(scope):
             await self._app(scope, receive, send)
             return
 
-        limits = self._limits_by_path[scope["path"]]
+        admission = self._admissions_by_path[scope["path"]]
         with ExitStack() as reservations, suppress(ClientDisconnect):
-            chunks = await limits.admit_request(Request(scope, receive), reservations)
+            chunks = await admission.admit_request(Request(scope, receive), reservations)
             await run_until_disconnect(self._app, scope, chunks, receive, send)

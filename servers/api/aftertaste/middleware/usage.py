@@ -1,21 +1,20 @@
 """Records the outcome and the duration of each request to an AI route."""
 
 import time
-from collections.abc import Collection
 from datetime import UTC, datetime
 
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from aftertaste.middleware.admission import is_ai_request
 from aftertaste.usage.recorder import UsageRecorder
 
 
 class UsageMiddleware:
-    def __init__(self, app: ASGIApp, paths: Collection[str]) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self._app = app
-        self._paths = paths
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http" or scope["path"] not in self._paths:
+        if not is_ai_request(scope):
             await self._app(scope, receive, send)
             return
 

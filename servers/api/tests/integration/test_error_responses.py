@@ -4,7 +4,7 @@ import pytest
 
 from aftertaste.errors import ApiError, ErrorCode
 from dev.sample_requests import build_sample_request
-from tests.support.responses import get_error
+from tests.support.api_calls import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 USER_TEXT = "dinner with Zebediah"
