@@ -10,16 +10,15 @@ from dataclasses import replace
 
 from fastapi.concurrency import run_in_threadpool
 
+from aftertaste.advisor.closed_names import ClosedNames
 from aftertaste.advisor.engine import AdvisorEngine, AdvisorQuery, Reply
 from aftertaste.advisor.question.parser import parse_question
 from aftertaste.advisor.rule_engine import RuleAdvisorEngine
 from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
 from aftertaste.history.grammar import format_number, join_phrases, join_sentences
 from aftertaste.history.records import RestaurantRecord, build_restaurant_records
-from aftertaste.name_key import build_name_key
 
 MAX_LISTED_CLOSED = 5
-MIN_DISTINCTIVE_WORD_LENGTH = 4
 
 
 async def answer_with_guards(engine: AdvisorEngine, request: AdvisorRequest) -> AdvisorResponse:
@@ -46,37 +45,6 @@ def build_query(request: AdvisorRequest) -> AdvisorQuery:
     current_date = request.current_date or datetime.date.today()
     question = parse_question(request.question, [*open_restaurants, *closed], current_date)
     return AdvisorQuery(question, open_restaurants, closed)
-
-
-class ClosedNames:
-    """Detects references to closed restaurants, and errs towards reporting one."""
-
-    def __init__(self, restaurants: Sequence[RestaurantRecord]) -> None:
-        keys = [build_name_key(restaurant.name) for restaurant in restaurants if restaurant.closed]
-        self._compact_keys = {key.removeprefix("the ").replace(" ", "") for key in keys}
-        # "Luigi's" refers to "Luigi's Trattoria".
-        first_words = (key.removeprefix("the ").partition(" ")[0] for key in keys)
-        open_words = {
-            word
-            for restaurant in restaurants
-            if not restaurant.closed
-            for word in build_name_key(restaurant.name).split()
-        }
-        self._short_forms = {
-            word for word in first_words if len(word) >= MIN_DISTINCTIVE_WORD_LENGTH
-        } - open_words
-        self._names = [restaurant.name for restaurant in restaurants if restaurant.closed]
-
-    def occur_in(self, text: str | None) -> bool:
-        if not text or not self._names:
-            return False
-        words = build_name_key(text).split()
-        compact_text = "".join(words)
-        return (
-            any(name in text for name in self._names)
-            or any(key in compact_text for key in self._compact_keys)
-            or not self._short_forms.isdisjoint(words)
-        )
 
 
 def remove_notes(restaurant: RestaurantRecord, closed_names: ClosedNames) -> RestaurantRecord:

@@ -9,6 +9,7 @@ from aftertaste.advisor.answers import dishes, people, rankings, restaurant, una
 from aftertaste.advisor.answers.intents import Intent, classify_question
 from aftertaste.advisor.answers.scope import Scope, build_scope
 from aftertaste.advisor.engine import AdvisorQuery, Reply
+from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.history.grammar import format_date, join_sentences
 from aftertaste.history.ratings import describe_average
 from aftertaste.history.records import RestaurantRecord
@@ -69,7 +70,7 @@ def build_reply(query: AdvisorQuery) -> Reply:
     if subject or intent == Intent.UNSUPPORTED:
         if note_reply := unanswered.search_skip_notes(scope, question.unknown_terms):
             return note_reply
-        if intent == Intent.UNSUPPORTED or subject is None:
+        if subject is None or question.has_cue(Cue.UNSUPPORTED):
             return unanswered.decline_question(scope)
         return unanswered.report_unknown_subject(subject)
     if not scope.restaurants:

@@ -9,8 +9,8 @@ from collections.abc import Iterable
 from aftertaste.history.grammar import (
     add_article,
     format_all,
+    format_count,
     format_number,
-    format_times,
     join_phrases,
 )
 from aftertaste.history.notes import quote_current_skip_note, quote_dish_note
@@ -39,7 +39,8 @@ def describe_frequency(dish: DishRecord) -> str:
         return format_all(entry_count, "time")
     if verdict_count == 1:
         return "last time, though not before"
-    return f"{format_times(verdict_count)} out of {format_number(entry_count)}, including last time"
+    times = format_count(verdict_count, "time")
+    return f"{times} out of {format_number(entry_count)}, including the last"
 
 
 def describe_verdicts(dish: DishRecord) -> str:
@@ -63,7 +64,7 @@ def write_order_sentence(restaurant: RestaurantRecord, opening: str = "Order") -
     liked = restaurant.rank_dishes("liked")
     if not liked:
         return None
-    reason = ", which you liked" if is_single_try(liked[0]) else ""
+    reason = ", which you’ve enjoyed before" if is_single_try(liked[0]) else ""
     return f"{opening} {describe_dishes(liked, 'along with')}{reason}."
 
 

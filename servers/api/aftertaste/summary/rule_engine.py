@@ -60,14 +60,16 @@ def write_closed_summary(restaurant: RestaurantRecord) -> str:
 
 def write_people_sentence(restaurant: RestaurantRecord) -> str | None:
     """Name each recent companion's best dish among those that are still liked."""
-    liked_keys = {dish.key for dish in restaurant.rank_dishes("liked")}
+    ranks = {dish.key: rank for rank, dish in enumerate(restaurant.rank_dishes("liked"))}
     names_by_dish: dict[str, list[str]] = defaultdict(list)
     person_count = 0
     for person in restaurant.people:
         [shared_meals] = filter_visits_by_people([restaurant], frozenset({person.key}))
-        liked = [dish for dish in shared_meals.rank_dishes("liked") if dish.key in liked_keys]
+        liked = [dish for dish in shared_meals.rank_dishes("liked") if dish.key in ranks]
         if liked:
-            names_by_dish[add_article(liked[0].name)].append(person.name)
+            # The first sentence already features the top dish.
+            dish = next((dish for dish in liked if ranks[dish.key] > 0), liked[0])
+            names_by_dish[add_article(dish.name)].append(person.name)
             person_count += 1
         if person_count == MAX_PEOPLE:
             break

@@ -11,7 +11,7 @@ from aftertaste.advisor.answers.rankings import (
 from aftertaste.advisor.answers.scope import Scope
 from aftertaste.advisor.engine import Reply
 from aftertaste.advisor.question.lexicon import Cue
-from aftertaste.history.dish_advice import VERDICT_VERBS, describe_verdicts
+from aftertaste.history.dish_advice import VERDICT_VERBS, describe_frequency
 from aftertaste.history.grammar import (
     add_article,
     format_date,
@@ -24,6 +24,7 @@ from aftertaste.history.records import DishRecord, RestaurantRecord
 from aftertaste.schemas import Verdict
 
 MAX_SUBJECTS = 3
+VERDICT_OUTCOMES: dict[Verdict, str] = {"liked": "a hit", "neutral": "so-so", "disliked": "a miss"}
 
 
 class ServedDish(NamedTuple):
@@ -32,6 +33,10 @@ class ServedDish(NamedTuple):
 
     def describe(self) -> str:
         return f"{add_article(self.dish.name)} at {self.restaurant.name}"
+
+    def describe_with_evidence(self) -> str:
+        outcome = VERDICT_OUTCOMES[self.dish.verdict]
+        return f"{self.describe()}: {outcome} {describe_frequency(self.dish)}"
 
 
 def collect_dishes(
@@ -85,7 +90,7 @@ def list_top_dishes(scope: Scope, verdict: Verdict, opening: str, sequel: str) -
         return None
     first, *others = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
     text = join_sentences(
-        scope.introduce(f"{opening} {first.describe()}, {describe_verdicts(first.dish)}."),
+        scope.introduce(f"{opening} {first.describe_with_evidence()}."),
         f"{sequel} {list_served_dishes(others)}." if others else None,
     )
     return build_reply(text, [first, *others])
@@ -144,7 +149,7 @@ def answer_about_dish(scope: Scope, keys: frozenset[str]) -> Reply:
 
 
 def write_dish_advice(served: ServedDish) -> str:
-    evidence = f"{served.describe()}, {describe_verdicts(served.dish)}"
+    evidence = served.describe_with_evidence()
     if served.dish.verdict == "liked":
         return f"Go for {evidence}."
     if served.dish.verdict == "neutral":
@@ -152,7 +157,7 @@ def write_dish_advice(served: ServedDish) -> str:
     visit = served.dish.latest_visit
     is_only_dislike = sum(entry.verdict == "disliked" for entry in visit.dishes) == 1
     quote = quote_skip_note(visit) if is_only_dislike else None
-    return f"Skip {evidence}; you noted {quote}." if quote else f"Skip {evidence}."
+    return f"Skip {evidence}. You noted {quote}." if quote else f"Skip {evidence}."
 
 
 def write_dish_aside(served: ServedDish, first: ServedDish) -> str:
@@ -165,10 +170,11 @@ def write_dish_aside(served: ServedDish, first: ServedDish) -> str:
 def describe_dish_history(scope: Scope, dishes: Sequence[ServedDish]) -> Reply:
     latest = max(dishes, key=lambda served: served.dish.latest_visit.date)
     date = format_date(latest.dish.latest_visit.date, scope.question.current_date)
-    count = format_times(len(latest.dish.entries))
-    text = (
-        f"You last had {latest.describe()} {date}, and the verdict was “{latest.dish.verdict}”. "
-        f"You’ve reviewed that dish there {count}."
+    outcome = VERDICT_OUTCOMES[latest.dish.verdict]
+    count = format_times(sum(len(served.dish.entries) for served in dishes))
+    text = join_sentences(
+        f"You last had {latest.describe()} {date}: {outcome}.",
+        f"You’ve ordered that {count} in all." if scope.question.has_cue(Cue.COUNT) else None,
     )
     return build_reply(scope.introduce(text), [latest])
 

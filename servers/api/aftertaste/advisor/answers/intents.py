@@ -69,7 +69,7 @@ def classify_history(question: Question) -> Intent | None:
     is_judgement = question.has_cue(Cue.BEST, Cue.NEGATIVE, Cue.POSITIVE, Cue.MOST, *TREND_CUES)
     if question.has_cue(Cue.WHEN, Cue.LAST) and not is_judgement:
         return Intent.LAST_VISIT
-    asks_about_past = question.has_cue(Cue.VISITED) and (
+    asks_about_past = question.has_cue(Cue.VISITED, Cue.PAST) and (
         question.has_cue(Cue.RECENT) or question.period is not None
     )
     return Intent.LAST_VISIT if asks_about_past and not is_judgement else None

@@ -11,7 +11,7 @@ from aftertaste.advisor.answers.dishes import (
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH
 from aftertaste.advisor.answers.scope import Scope, get_person_names
 from aftertaste.advisor.engine import Reply
-from aftertaste.history.grammar import capitalize_first, format_times, join_phrases, join_sentences
+from aftertaste.history.grammar import capitalize_first, format_count, join_phrases
 from aftertaste.history.records import filter_visits_by_people
 from aftertaste.schemas import Verdict
 
@@ -39,16 +39,10 @@ def describe_person(scope: Scope, keys: frozenset[str], verdict: Verdict) -> Rep
     dishes = rank_served_dishes(collect_dishes(restaurants), verdict)[:DEFAULT_LIST_LENGTH]
     if not dishes:
         return Reply(f"No dish is marked as {verdict} in your meals with {name}.")
-    first, *others = dishes
     predicate = "went down well" if verdict == "liked" else "didn’t go down well"
-    count = first.dish.count_verdict(verdict)
-    frequency = f", {format_times(count)}" if count > 1 else ""
-    sequel = "So did" if verdict == "liked" else "Nor did"
-    text = join_sentences(
-        f"{capitalize_first(first.describe())} {predicate} with {name}{frequency}.",
-        f"{sequel} {list_served_dishes(others)}." if others else None,
-    )
-    return build_reply(text, dishes)
+    meal_count = format_count(sum(len(restaurant.visits) for restaurant in restaurants), "meal")
+    text = f"{list_served_dishes(dishes)} {predicate} with {name}, going by {meal_count}."
+    return build_reply(capitalize_first(text), dishes)
 
 
 def list_companions(scope: Scope) -> Reply:
@@ -56,4 +50,5 @@ def list_companions(scope: Scope) -> Reply:
     names = [person.name for person in restaurant.people[:MAX_COMPANIONS]]
     if not names:
         return Reply(f"Your reviews of {restaurant.name} don’t name anyone else.", [restaurant.id])
-    return Reply(f"You’ve shared {restaurant.name} with {join_phrases(names)}.", [restaurant.id])
+    text = f"Your reviews of {restaurant.name} are of meals with {join_phrases(names)}."
+    return Reply(text, [restaurant.id])

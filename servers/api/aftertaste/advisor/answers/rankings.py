@@ -93,11 +93,11 @@ def list_best_restaurants(scope: Scope) -> Reply:
         r.average_rating > best.average_rating for r in scope.closed_restaurants
     )
     qualifier = " still open" if has_better_closed else ""
+    sequel = "Next" if by_rating else "Next, on recent form,"
+    verb = "comes" if len(others) == 1 else "come"
     text = join_sentences(
         scope.introduce(f"Your {title}{qualifier} is {best.name}: {describe_case(best)}."),
-        f"Next {'comes' if len(others) == 1 else 'come'} {list_with_ratings(others)}."
-        if others
-        else None,
+        f"{sequel} {verb} {list_with_ratings(others)}." if others else None,
     )
     return Reply(text, collect_ids(best, *others))
 

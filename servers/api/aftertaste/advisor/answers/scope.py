@@ -75,13 +75,9 @@ def get_person_names(restaurants: Sequence[RestaurantRecord], keys: frozenset[st
 
 def is_about_past(question: Question) -> bool:
     """Return False for "where should I eat this week?", whose period selects no reviews."""
-    is_plan = question.has_cue(Cue.ADVICE) or (
-        question.has_cue(Cue.EAT)
-        and question.period is not None
-        and "this" in question.period.label
-        and not question.has_cue(Cue.VISITED, Cue.BEST, Cue.NEGATIVE, Cue.COUNT, Cue.MOST)
-    )
-    return not is_plan and not question.has_cue(Cue.LAPSED)
+    if question.has_cue(Cue.ADVICE, Cue.LAPSED):
+        return False
+    return question.has_cue(Cue.PAST, Cue.VISITED, Cue.BEST, Cue.NEGATIVE, Cue.COUNT, Cue.MOST)
 
 
 def find_mode(question: Question) -> Mode | None:

@@ -41,9 +41,10 @@ def search_skip_notes(scope: Scope, terms: Sequence[UnknownTerm]) -> Reply | Non
     matches: list[tuple[RestaurantRecord, str | None]] = []
     for restaurant in scope.restaurants if terms else []:
         for visit in restaurant.visits:
-            note_stems = set(map(stem_word, build_name_key(visit.skip or "").split()))
+            quote = quote_note(visit.skip)
+            note_stems = set(map(stem_word, build_name_key(quote or "").split()))
             if any(stems <= note_stems for stems in term_stems):
-                matches.append((restaurant, quote_note(visit.skip)))
+                matches.append((restaurant, quote))
                 break
     matches = matches[:DEFAULT_LIST_LENGTH]
     if not matches:

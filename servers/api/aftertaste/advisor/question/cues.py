@@ -51,13 +51,20 @@ def match_cues(tokens: Sequence[Token], name_indexes: Collection[int]) -> list[C
 def match_phrase(tokens: Sequence[Token], words: Sequence[str], start: int) -> CueMatch | None:
     clause_index = tokens[start].clause_index
     for stop in range(min(len(words), start + MAX_PHRASE_WORDS), start, -1):
-        if tokens[stop - 1].clause_index != clause_index:
+        if tokens[stop - 1].clause_index != clause_index or is_preposition(tokens, words, stop - 1):
             continue
         phrase = " ".join(words[start:stop])
         for form in generate_base_forms(phrase):
             if form in CUES_BY_PHRASE:
                 return CueMatch(CUES_BY_PHRASE[form], range(start, stop), clause_index)
     return None
+
+
+def is_preposition(tokens: Sequence[Token], words: Sequence[str], index: int) -> bool:
+    """Distinguish the "in" of "eat in Soho" from that of "eat in tonight"."""
+    if words[index] != "in" or index + 1 == len(words):
+        return False
+    return words[index + 1] in ("", "the") or tokens[index + 1].known_form is None
 
 
 def apply_negations(matches: Sequence[CueMatch]) -> list[CueMatch]:

@@ -27,6 +27,7 @@ class Cue(StrEnum):
     OPINION = auto()
     LAPSED = auto()
     VISITED = auto()
+    PAST = auto()
     LAST = auto()
     RECENT = auto()
     WHEN = auto()
