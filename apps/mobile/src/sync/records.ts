@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
+import {
+  MAX_AREA_LENGTH,
+  MAX_DISH_COUNT,
+  MAX_FOR_WHOM_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_SKIP_LENGTH,
+  MAX_WORKED_LENGTH,
+} from '../domain/limits';
+import { MODES, RESTAURANT_KINDS, REVIEW_SOURCES, VERDICTS } from '../domain/types';
+
 const idSchema = z.string().min(1).max(64);
 /** Fixed-width UTC timestamps, so that string order is time order. */
 const timestampSchema = z.iso.datetime({ precision: 3 });
 const ratingSchema = z.int().min(1).max(5);
-const nameSchema = z.string().min(1);
-const optionalTextSchema = z.string().nullable();
+const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 const versionShape = {
   id: idSchema,
@@ -20,8 +30,8 @@ const restaurantRecordSchema = z.object({
   deleted: z.literal(false),
   createdAt: timestampSchema,
   name: nameSchema,
-  kind: z.enum(['dineIn', 'takeaway', 'both']),
-  area: optionalTextSchema,
+  kind: z.enum(RESTAURANT_KINDS),
+  area: z.string().max(MAX_AREA_LENGTH).nullable(),
   closed: z.boolean(),
   closedAt: timestampSchema.nullable(),
 });
@@ -34,22 +44,25 @@ const reviewRecordSchema = z.object({
   restaurantId: idSchema,
   restaurantName: nameSchema,
   visitDate: z.iso.date(),
-  mode: z.enum(['dineIn', 'takeaway']),
+  mode: z.enum(MODES),
   rating: ratingSchema,
-  forWhom: optionalTextSchema,
-  worked: optionalTextSchema,
-  skip: optionalTextSchema,
-  notes: optionalTextSchema,
-  source: z.enum(['voice', 'typed']),
-  transcript: optionalTextSchema,
-  dishes: z.array(
-    z.object({
-      name: nameSchema,
-      verdict: z.enum(['liked', 'neutral', 'disliked']),
-      rating: ratingSchema.nullable(),
-      note: optionalTextSchema,
-    }),
-  ),
+  forWhom: z.string().max(MAX_FOR_WHOM_LENGTH).nullable(),
+  worked: z.string().max(MAX_WORKED_LENGTH).nullable(),
+  skip: z.string().max(MAX_SKIP_LENGTH).nullable(),
+  notes: z.string().max(MAX_NOTES_LENGTH).nullable(),
+  source: z.enum(REVIEW_SOURCES),
+  transcript: z.string().nullable(),
+  dishes: z
+    .array(
+      z.object({
+        name: nameSchema,
+        verdict: z.enum(VERDICTS),
+        rating: ratingSchema.nullable(),
+        // No limit: renaming one dish to another joins their notes.
+        note: z.string().nullable(),
+      }),
+    )
+    .max(MAX_DISH_COUNT),
 });
 
 const tombstoneSchema = z.object({

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Banner } from '../components/Banner';
+import { Button } from '../components/Button';
+import { BarButton, NavigationBar } from '../components/NavigationBar';
+import { ScreenLayout } from '../components/ScreenLayout';
+import { StateView } from '../components/StateView';
+import { TextField } from '../components/TextField';
+import { useCloudProvider, useDeleteAllData, useSyncStatus } from '../hooks/sync';
+import type { StackScreenProps } from '../navigation/routes';
+import { spacing } from '../theme';
+import { DeletionScopeCard } from './DeleteAllData/DeletionScopeCard';
+import { cloudNames } from './Settings/syncMessages';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllData'>) {
+  const [confirmation, setConfirmation] = useState('');
+  const isSyncEnabled = useSyncStatus().state !== 'off';
+  const cloudName = cloudNames[useCloudProvider()];
+  const deleteAllData = useDeleteAllData();
+
+  if (deleteAllData.isSuccess) {
+    return (
+      <ScreenLayout footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+        <StateView
+          icon="check"
+          tone="liked"
+          title="Your data is deleted"
+          message={
+            isSyncEnabled
+              ? `This phone is clear. ${cloudName} and your other phones follow as they sync.`
+              : 'This phone is clear, and ready for your next meal.'
+          }
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <NavigationBar
+          leading={<BarButton isBack label="Settings" onPress={() => navigation.goBack()} />}
+        />
+      }
+      footer={
+        <Button
+          variant="destructive"
+          icon="delete"
+          label={isSyncEnabled ? 'Delete from every device' : 'Delete from this phone'}
+          isDisabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
+          isBusy={deleteAllData.isPending}
+          onPress={() => deleteAllData.mutate()}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      <AppText role="heading" preset="pageTitle">
+        Delete all data
+      </AppText>
+      <AppText color="textSecondary">
+        This can’t be undone. To keep a copy of your reviews, export them from Settings first.
+      </AppText>
+      <DeletionScopeCard isSyncEnabled={isSyncEnabled} />
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {deleteAllData.isError && (
+        <Banner tone="error" icon="warning" message="Couldn’t delete everything. Try again." />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

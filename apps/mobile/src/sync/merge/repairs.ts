@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import { v4 as createUuid } from 'uuid';
+
+import type { Database } from '../../database/schema';
+import { writeRestaurantTombstone } from '../../database/tombstones';
+import { buildNextVersion } from '../../database/versions';
+import { buildNameKey } from '../../domain/nameKey';
+import { mergeKinds } from '../../domain/restaurants';
+import type { RestaurantKind } from '../../domain/types';
+
+/**
+ * A repair keeps `updatedAt`, so it replaces the version that it repaired and loses to every edit
+ * or deletion that the user makes on another device.
+ */
+const REPAIR_VERSION = { repairCount: sql<number>`repairCount + 1`, writerId: null };
+
+function selectLiveRestaurants(transaction: Database, nameKey: string) {
+  return transaction
+    .selectFrom('restaurant')
+    .selectAll()
+    .where('deleted', '=', 0)
+    .where('nameKey', '=', nameKey)
+    .orderBy('id');
+}
+
+/** Resolves with the id of the live restaurant called `name`, which is created if there is none. */
+export async function ensureRestaurant(
+  transaction: Database,
+  name: string,
+  kind: RestaurantKind,
+): Promise<string> {
+  const nameKey = buildNameKey(name);
+  const existing = await selectLiveRestaurants(transaction, nameKey).executeTakeFirst();
+  if (!existing) {
+    const id = createUuid();
+    const version = buildNextVersion();
+    await transaction
+      .insertInto('restaurant')
+      .values({ id, name, nameKey, kind, createdAt: version.updatedAt, ...version })
+      .execute();
+    return id;
+  }
+  if (mergeKinds(existing.kind, kind) !== existing.kind) {
+    await transaction
+      .updateTable('restaurant')
+      .set({ kind: 'both', ...REPAIR_VERSION })
+      .where('id', '=', existing.id)
+      .execute();
+  }
+  return existing.id;
+}
+
+export async function moveLiveReviews(
+  transaction: Database,
+  sourceRestaurantId: string,
+  targetRestaurantId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('review')
+    .set({ restaurantId: targetRestaurantId, ...REPAIR_VERSION })
+    .where('restaurantId', '=', sourceRestaurantId)
+    .where('deleted', '=', 0)
+    .execute();
+}
+
+export async function listDuplicateNameKeys(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('restaurant')
+    .select('nameKey')
+    .where('deleted', '=', 0)
+    .groupBy('nameKey')
+    .having(({ fn }) => fn.countAll(), '>', 1)
+    .execute();
+  return rows.map(({ nameKey }) => nameKey);
+}
+
+/** Merges the live restaurants with `nameKey` into the one with the lowest id. */
+export async function mergeDuplicateRestaurants(
+  transaction: Database,
+  nameKey: string,
+): Promise<void> {
+  const restaurants = await selectLiveRestaurants(transaction, nameKey).execute();
+  const [kept, ...duplicates] = restaurants;
+  if (!kept) return;
+
+  const area = restaurants.find((restaurant) => restaurant.area !== null)?.area ?? null;
+  const kind = restaurants.map((restaurant) => restaurant.kind).reduce(mergeKinds);
+  const { closed, closedAt } = restaurants.find((restaurant) => restaurant.closed) ?? kept;
+  if (area !== kept.area || kind !== kept.kind || closed !== kept.closed) {
+    await transaction
+      .updateTable('restaurant')
+      .set({ area, kind, closed, closedAt, ...REPAIR_VERSION })
+      .where('id', '=', kept.id)
+      .execute();
+  }
+
+  for (const { id, updatedAt, repairCount } of duplicates) {
+    await moveLiveReviews(transaction, id, kept.id);
+    await writeRestaurantTombstone(transaction, id, {
+      updatedAt,
+      repairCount: repairCount + 1,
+      writerId: null,
+    });
+  }
+}
