@@ -1,19 +1,6 @@
-import {
-  CloudFileSyncStore,
-  type InstallationFiles,
-} from '../../src/sync/cloud/CloudFileSyncStore';
+import { CloudFileSyncStore } from '../../src/sync/cloud/CloudFileSyncStore';
 import { FakeCloudFiles, type FakeCloudAccount } from './FakeCloudFiles';
-
-export function createInstallationFiles(): InstallationFiles {
-  const texts = new Map<string, string>();
-  return {
-    installationDirectory: '/installation',
-    fileExists: (path) => Promise.resolve(texts.has(path)),
-    readTextFile: (path) => Promise.resolve(texts.get(path) ?? ''),
-    writeTextFile: (path, text) => Promise.resolve(void texts.set(path, text)),
-    deleteFile: (path) => Promise.resolve(void texts.delete(path)),
-  };
-}
+import { FakeFileSystem } from './FakeFileSystem';
 
 /** A store on an in-memory cloud. Two stores with the same `account` are two devices. */
 export class FakeSyncStore extends CloudFileSyncStore {
@@ -22,7 +9,7 @@ export class FakeSyncStore extends CloudFileSyncStore {
 
   constructor(account?: FakeCloudAccount) {
     const cloud = new FakeCloudFiles(account);
-    super(cloud, createInstallationFiles());
+    super(cloud, new FakeFileSystem());
     this.cloud = cloud;
   }
 }

@@ -7,11 +7,6 @@ import type { CloudProvider, PullResult, SkipReason, SyncCursor, SyncStore } fro
 import type { CloudFile, CloudFiles } from './CloudFiles';
 import { parseSyncFile, serializeSyncFile } from './syncFile';
 
-export type InstallationFiles = Pick<
-  FileSystem,
-  'installationDirectory' | 'fileExists' | 'readTextFile' | 'writeTextFile' | 'deleteFile'
->;
-
 interface FileState {
   id: string;
   version: string | null;
@@ -52,7 +47,7 @@ export class CloudFileSyncStore implements SyncStore {
 
   constructor(
     private readonly cloudFiles: CloudFiles,
-    private readonly localFiles: InstallationFiles,
+    private readonly localFiles: FileSystem,
   ) {
     this.provider = cloudFiles.provider;
     this.installationIdPath = `${localFiles.installationDirectory}/installation-id.txt`;
