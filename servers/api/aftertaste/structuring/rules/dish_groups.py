@@ -1,0 +1,61 @@
+"""Groups the dishes of a list, which share the opinions that come before or after it."""
+
+from aftertaste.structuring.rules.dishes import Dish, find_listed_before
+from aftertaste.structuring.rules.lexicon import is_plural
+from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.syntax import find_copula, find_governor, find_lead_start
+from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_TAGS, OPINION_VERB_TAGS, Tag
+from aftertaste.structuring.rules.tokenizer import Boundary
+from aftertaste.structuring.rules.transcript import Transcript
+
+MAX_GROUP_SIZE = 12
+
+
+def group_mentions(transcript: Transcript, dishes: dict[Phrase, Dish]) -> list[list[Phrase]]:
+    lists: list[list[Phrase]] = []
+    for mention in dishes:
+        if lists and len(lists[-1]) < MAX_GROUP_SIZE and _continues_list(lists[-1][-1], mention):
+            lists[-1].append(mention)
+        else:
+            lists.append([mention])
+    return [group for mentions in lists for group in _split_list(transcript, mentions)]
+
+
+def _continues_list(previous: Phrase, mention: Phrase) -> bool:
+    listed_before = find_listed_before(mention)
+    # An accompaniment may stand between them: "the salmon with peas and the duck".
+    return previous in (listed_before, find_governor(listed_before).find_previous())
+
+
+def _split_list(transcript: Transcript, mentions: list[Phrase]) -> list[list[Phrase]]:
+    """Separate the subject of a new clause: "I loved the soup and | the bread was stale"."""
+    subject_count = _count_subjects(transcript, mentions)
+    if subject_count in (0, len(mentions)):
+        return [mentions]
+    return [mentions[:-subject_count], mentions[-subject_count:]]
+
+
+def _count_subjects(transcript: Transcript, mentions: list[Phrase]) -> int:
+    first, last = mentions[0], mentions[-1]
+    copula = find_copula(last)
+    governor = find_governor(first)
+    has_opinion_before = governor.has_tag(*OPINION_VERB_TAGS)
+    if copula is NO_PHRASE:
+        next_phrase = last.find_next(*DEGREE_TAGS, across=Boundary.NONE)
+        return 1 if has_opinion_before and next_phrase.has_tag(*OPINION_TAGS) and not next_phrase.has_tag(*OPINION_VERB_TAGS) else 0
+    is_object = (
+        has_opinion_before
+        or governor.has_tag(Tag.PREPOSITION, Tag.COPULA)
+        or transcript.is_preceded_by(find_lead_start(first), Tag.EATEN)
+    )
+    if copula.has_tag(Tag.SINGULAR_COPULA):
+        return 1 if is_object or last.find_previous().has_tag(Tag.DETERMINER) else 0
+    if not is_object:
+        return 0
+    is_collective = copula.find_next().has_tag(Tag.COLLECTIVE) or (
+        last.find_next().has_tag(Tag.COLLECTIVE)
+    )
+    if is_collective and not has_opinion_before:
+        return 0
+    needs_two_subjects = copula.has_tag(Tag.PLURAL_COPULA) and not is_plural(last.key)
+    return 2 if is_collective or needs_two_subjects else 1

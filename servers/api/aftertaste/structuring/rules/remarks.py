@@ -1,0 +1,117 @@
+"""Words the `worked`, `skip` and `notes` fields from the diner's own phrases."""
+
+from itertools import groupby
+
+from aftertaste.schemas import Verdict
+from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, find_governor, is_subject
+from aftertaste.structuring.rules.tags import FUNCTION_WORD_TAGS, OPINION_ADJECTIVE_TAGS, Tag
+from aftertaste.structuring.rules.tokenizer import Boundary
+from aftertaste.structuring.rules.transcript import Transcript
+from aftertaste.structuring.rules.verdicts import JudgedDish
+from aftertaste.structuring.schemas import MAX_NOTES_LENGTH, MAX_REMARK_LENGTH
+
+MAX_REASON_COUNT = 2
+MIN_SENTENCE_CONTENT_COUNT = 3
+CONJUNCTION_TAGS = (Tag.AND, Tag.CONTRAST)
+
+Clause = list[Phrase]
+
+
+def list_dishes(transcript: Transcript, dishes: list[JudgedDish], verdict: Verdict) -> str:
+    """List the dishes that have `verdict`, each with the qualities that explain it."""
+    entries = []
+    for judged in dishes:
+        if judged.verdict != verdict:
+            continue
+        reasons = dict.fromkeys(
+            transcript.get_text(opinion.start, opinion.phrase.end).lower()
+            for opinion in judged.dish.opinions
+            if opinion.is_quality
+            and opinion.verdict == verdict
+            and not opinion.is_hypothetical
+            and not transcript.has_word_tag(opinion.phrase.end - 1, *FUNCTION_WORD_TAGS)
+        )
+        reason_text = ", ".join(list(reasons)[:MAX_REASON_COUNT])
+        entries.append(f"{judged.dish.name} ({reason_text})" if reasons else judged.dish.name)
+    return _join_within_limit(entries, ", ", MAX_REMARK_LENGTH)
+
+
+def collect_notes(
+    transcript: Transcript, phrases: list[Phrase], dishes: list[JudgedDish], used: set[Phrase]
+) -> str:
+    """Quote the clauses that no other field has taken. `used` holds the phrases that one has."""
+    used = used.union(
+        *(judged.dish.mentions for judged in dishes),
+        (opinion.phrase for judged in dishes for opinion in judged.dish.opinions),
+    )
+    notes = []
+    for sentence in _split_sentences(phrases):
+        for is_unused, clauses in groupby(_split_clauses(sentence), key=used.isdisjoint):
+            remark = _trim_conjunctions([phrase for clause in clauses for phrase in clause])
+            is_whole_sentence = used.isdisjoint(sentence)
+            if is_unused and _is_informative(transcript, remark, is_whole_sentence):
+                text = transcript.get_text(remark[0].start, remark[-1].end)
+                notes.append(f"{capitalize_first_letter(text)}.")
+    return _join_within_limit(notes, " ", MAX_NOTES_LENGTH)
+
+
+def capitalize_first_letter(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def _split_sentences(phrases: list[Phrase]) -> list[list[Phrase]]:
+    sentences: list[list[Phrase]] = []
+    for phrase in phrases:
+        if phrase.boundary == Boundary.SENTENCE or not sentences:
+            sentences.append([])
+        sentences[-1].append(phrase)
+    return sentences
+
+
+def _split_clauses(sentence: list[Phrase]) -> list[Clause]:
+    clauses: list[Clause] = []
+    for phrase in sentence:
+        if not clauses or _starts_clause(phrase):
+            clauses.append([])
+        clauses[-1].append(phrase)
+    return clauses
+
+
+def _starts_clause(phrase: Phrase) -> bool:
+    previous = phrase.find_previous()
+    if previous is NO_PHRASE or previous.has_tag(Tag.RATING) and not phrase.has_tag(Tag.PREPOSITION):
+        return True
+    if previous.has_tag(*CONJUNCTION_TAGS, *LEAD_TAGS, Tag.SUBORDINATOR, Tag.PREPOSITION):
+        return False
+    if phrase.has_tag(Tag.CONTRAST, Tag.RATING, Tag.AVOID, Tag.SUBJECT_PRONOUN):
+        return not previous.has_tag(Tag.AUXILIARY, Tag.VERB, Tag.COPULA, Tag.SUBJECT_PRONOUN)
+    if phrase.has_tag(Tag.AND, Tag.DETERMINER):
+        phrase = phrase.find_next(*LEAD_TAGS)
+    if phrase.has_tag(Tag.SUBJECT_PRONOUN) or (phrase.has_tag(*MENTION_TAGS) and is_subject(phrase)):
+        return not find_governor(phrase).has_tag(Tag.PREPOSITION)
+    return False
+
+
+def _trim_conjunctions(remark: Clause) -> Clause:
+    indexes = [index for index, phrase in enumerate(remark) if not phrase.has_tag(*CONJUNCTION_TAGS)]
+    return remark[indexes[0] : indexes[-1] + 1] if indexes else []
+
+
+def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: bool) -> bool:
+    if len(remark) < 2:
+        return False
+    start, end = remark[0].start, remark[-1].end
+    has_mention = any(phrase.has_tag(Tag.TOPIC, Tag.WHOLE_MEAL, Tag.DISH_MENTION) for phrase in remark)
+    has_predicate = any(phrase.has_tag(Tag.COPULA, Tag.VERB, *OPINION_ADJECTIVE_TAGS) for phrase in remark)
+    content_count = sum(not phrase.has_tag(*FUNCTION_WORD_TAGS) for phrase in remark)
+    return (
+        transcript.has_phrase_between(start, end, Tag.REMARK)
+        or (has_mention and has_predicate)
+        or (is_whole_sentence and content_count >= MIN_SENTENCE_CONTENT_COUNT)
+    )
+
+
+def _join_within_limit(parts: list[str], separator: str, max_length: int) -> str:
+    text = separator.join(parts)
+    return text if len(text) <= max_length else text[: max_length - 1] + "…"
