@@ -1,1 +1,27 @@
-export {};
+import '@shopify/flash-list/jestSetup';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+// Generous, so that a loaded machine does not fail a test.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Query results arrive between a test's steps, and React expects each update inside `act`.
+notifyManager.setNotifyFunction((notify) => act(notify));
+// react-query's five-minute cache timers must not keep Jest's process alive.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);

@@ -103,6 +103,11 @@ export interface Dialogs {
   showMessage(title: string, message: string): Promise<void>;
 }
 
+export interface SystemAppearance {
+  /** Applies `scheme` to what the system draws for the app, such as dialogs and the keyboard. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
+}
+
 /** Everything that `App` needs from the device. */
 export interface Services {
   openDatabase(): Promise<DatabaseConnection>;
@@ -115,6 +120,7 @@ export interface Services {
   haptics: Haptics;
   keepAwake: KeepAwake;
   dialogs: Dialogs;
+  systemAppearance: SystemAppearance;
   syncStore: SyncStore;
   apiBaseUrl: string;
 }

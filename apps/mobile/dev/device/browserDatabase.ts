@@ -1,0 +1,20 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+
+import { openNotebookDatabase } from '../../src/database/openNotebookDatabase';
+import type { DatabaseConnection } from '../../src/services/types';
+import { loadPreviewNotebook } from '../loadPreviewNotebook';
+import type { PreviewOptions } from '../previewOptions';
+
+export async function openBrowserDatabase(options: PreviewOptions): Promise<DatabaseConnection> {
+  if (options.storage === 'unreadable') {
+    throw new Error('The preview option storage=unreadable is set');
+  }
+  const sqlite = await openAsync({ name: 'aftertaste.sqlite' });
+  const connection: DatabaseConnection = {
+    execute: async (sql, parameters) => (await sqlite.execute(sql, [...parameters])).rows,
+  };
+  if (options.notebook !== undefined) {
+    await loadPreviewNotebook(await openNotebookDatabase(connection), options.notebook);
+  }
+  return connection;
+}

@@ -1,0 +1,32 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { MIN_TOUCH_SIZE, textPresets, useColors, useThemeScheme } from '../theme';
+
+export interface AppTextInputProps extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+// A line height misaligns the text of a single-line input on iOS, so inputs take none.
+const { fontFamily, fontSize } = textPresets.body.style;
+
+/** A themed input without a frame or a visible label. */
+export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps) {
+  const colors = useColors();
+  return (
+    <TextInput
+      aria-label={label}
+      keyboardAppearance={useThemeScheme()}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={textPresets.body.maxScale}
+      style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, minWidth: 0, padding: 0 },
+});

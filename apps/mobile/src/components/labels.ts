@@ -1,0 +1,24 @@
+import type { RestaurantKind, Verdict } from '../domain/types';
+
+export const verdictLabels: Record<Verdict, string> = {
+  liked: 'Liked',
+  neutral: 'Neutral',
+  disliked: 'Disliked',
+};
+
+/** Labels for a restaurant's kind and for a review's mode. */
+export const kindLabels: Record<RestaurantKind, string> = {
+  dineIn: 'Dine-in',
+  takeaway: 'Takeaway',
+  both: 'Both',
+};
+
+/** Formats a count with its noun: "1 review", "1,204 reviews". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present with a middle dot: "Dine-in · Old Town". */
+export function joinDetails(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
