@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from aftertaste.advisor.question.parser import Question
+from aftertaste.history.grammar import join_sentences
 from aftertaste.history.records import RestaurantRecord
 
 
@@ -23,6 +24,14 @@ class Reply:
     restaurant_ids: Sequence[str] = ()
     # The guards announce these as closed, in a sentence before `text`.
     closed_restaurants: Sequence[RestaurantRecord] = ()
+
+
+def join_replies(replies: Sequence[Reply]) -> Reply:
+    return Reply(
+        join_sentences(*(reply.text for reply in replies)),
+        [restaurant_id for reply in replies for restaurant_id in reply.restaurant_ids],
+        [restaurant for reply in replies for restaurant in reply.closed_restaurants],
+    )
 
 
 class AdvisorEngine(Protocol):

@@ -63,7 +63,10 @@ def remove_notes(restaurant: RestaurantRecord, closed_names: ClosedNames) -> Res
 
 
 def find_closed_in_question(query: AdvisorQuery) -> list[RestaurantRecord]:
-    named_ids = query.question.get_identifiers("restaurant")
+    question = query.question
+    named_ids = question.get_identifiers("restaurant") | question.get_excluded_identifiers(
+        "restaurant"
+    )
     return [restaurant for restaurant in query.closed_restaurants if restaurant.id in named_ids]
 
 

@@ -1,15 +1,15 @@
 """The built-in Advisor engine: selects the reviews that a question is about, then an answer."""
 
 from collections.abc import Callable, Sequence
-from dataclasses import replace
 
 from fastapi.concurrency import run_in_threadpool
 
 from aftertaste.advisor.answers import dishes, people, rankings, restaurant, unanswered, visits
 from aftertaste.advisor.answers.intents import Intent, classify_question
 from aftertaste.advisor.answers.scope import Scope, build_scope
-from aftertaste.advisor.engine import AdvisorQuery, Reply
+from aftertaste.advisor.engine import AdvisorQuery, Reply, join_replies
 from aftertaste.advisor.question.lexicon import Cue
+from aftertaste.advisor.question.subjects import UnknownTerm
 from aftertaste.history.grammar import format_date, join_sentences
 from aftertaste.history.ratings import describe_average
 from aftertaste.history.records import RestaurantRecord
@@ -21,8 +21,11 @@ def list_closed_restaurants(scope: Scope) -> Reply:
     return Reply("", closed_restaurants=scope.closed_restaurants)
 
 
+def combine_answers(*answers: Callable[[Scope], Reply]) -> Callable[[Scope], Reply]:
+    return lambda scope: join_replies([answer(scope) for answer in answers])
+
+
 ANSWERS: dict[Intent, Callable[[Scope], Reply]] = {
-    Intent.UNSUPPORTED: unanswered.decline_question,
     Intent.VERDICT: restaurant.give_verdict,
     Intent.ORDER_AT: restaurant.answer_for_each(restaurant.write_order_advice),
     Intent.SKIP_AT: restaurant.answer_for_each(restaurant.write_skip_advice),
@@ -35,6 +38,12 @@ ANSWERS: dict[Intent, Callable[[Scope], Reply]] = {
     Intent.RECOMMENDATION: rankings.recommend_restaurant,
     Intent.BEST_RESTAURANTS: rankings.list_best_restaurants,
     Intent.WORST_RESTAURANTS: rankings.list_worst_restaurants,
+    Intent.BEST_AND_WORST_RESTAURANTS: combine_answers(
+        rankings.list_best_restaurants, rankings.list_worst_restaurants
+    ),
+    Intent.BEST_AND_WORST_DISHES: combine_answers(
+        dishes.list_best_dishes, dishes.list_worst_dishes
+    ),
     Intent.BEST_DISHES: dishes.list_best_dishes,
     Intent.WORST_DISHES: dishes.list_worst_dishes,
     Intent.LAPSED: rankings.list_lapsed_restaurants,
@@ -66,22 +75,29 @@ def build_reply(query: AdvisorQuery) -> Reply:
 
     scope = build_scope(question, restaurants)
     intent = classify_question(question, len(scope.restaurants) if named_ids else 0)
-    subject = next((term for term in question.unknown_terms if term.is_subject), None)
-    if subject or intent == Intent.UNSUPPORTED:
-        if note_reply := unanswered.search_skip_notes(scope, question.unknown_terms):
-            return note_reply
-        if subject is None or question.has_cue(Cue.UNSUPPORTED):
-            return unanswered.decline_question(scope)
-        return unanswered.report_unknown_subject(subject)
+    subject = next((term for term in question.unknown_terms if term.role == "subject"), None)
+    # With a known restaurant, only an unknown dish leaves nothing to answer.
+    if intent == Intent.UNSUPPORTED or (subject and (subject.is_food or not named_open)):
+        return answer_from_notes(scope, subject)
     if not scope.restaurants:
         return unanswered.report_empty_scope(scope, named_open)
 
     reply = ANSWERS[intent](scope)
-    qualifier = next((term for term in question.unknown_terms if term.is_qualifier), None)
-    if qualifier:
-        caveat = f"Your reviews don’t mention “{qualifier.text}”, so this goes by all of them."
-        return replace(reply, text=join_sentences(caveat, reply.text))
-    return reply
+    ignored = next((term for term in question.unknown_terms if term.role != "other"), None)
+    if ignored is None:
+        return reply
+    caveat = unanswered.search_skip_notes(scope, [ignored]) or Reply(
+        unanswered.write_caveat(ignored)
+    )
+    return join_replies([caveat, reply])
+
+
+def answer_from_notes(scope: Scope, subject: UnknownTerm | None) -> Reply:
+    if note_reply := unanswered.search_skip_notes(scope, scope.question.unknown_terms):
+        return note_reply
+    if subject is None or scope.question.has_cue(Cue.UNSUPPORTED):
+        return unanswered.decline_question(scope)
+    return unanswered.report_unknown_subject(subject)
 
 
 def answer_about_closed(query: AdvisorQuery) -> Reply:

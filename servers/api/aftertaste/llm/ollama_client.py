@@ -32,7 +32,8 @@ class ChatMessage(BaseModel):
 
 class ChatResponse(BaseModel):
     message: ChatMessage
-    done_reason: str
+    # Absent when Ollama aborts a generation that repeats one token.
+    done_reason: str | None = None
 
 
 class OllamaClient:
@@ -66,7 +67,7 @@ class OllamaClient:
                 response = await self._post_until_fits(system_prompt, build_document, output_format)
             chat = ChatResponse.model_validate_json(response.raise_for_status().content)
             if chat.done_reason != "stop":
-                raise build_unavailable_error("the output reached the token limit")
+                raise build_unavailable_error("the output is incomplete")
             return output_type.model_validate_json(chat.message.content)
         except httpx.HTTPStatusError as error:
             raise build_unavailable_error(f"status {error.response.status_code}") from None

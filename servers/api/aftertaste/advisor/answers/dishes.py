@@ -5,11 +5,12 @@ from typing import NamedTuple
 
 from aftertaste.advisor.answers.rankings import (
     DEFAULT_LIST_LENGTH,
+    collect_ids,
     is_poor,
     list_worst_restaurants,
 )
 from aftertaste.advisor.answers.scope import Scope
-from aftertaste.advisor.engine import Reply
+from aftertaste.advisor.engine import Reply, join_replies
 from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.history.dish_advice import VERDICT_VERBS, describe_frequency
 from aftertaste.history.grammar import (
@@ -74,14 +75,6 @@ def list_served_dishes(dishes: Sequence[ServedDish]) -> str:
 
 def build_reply(text: str, dishes: Sequence[ServedDish]) -> Reply:
     return Reply(text, [served.restaurant.id for served in dishes])
-
-
-def join_replies(replies: Sequence[Reply]) -> Reply:
-    return Reply(
-        join_sentences(*(reply.text for reply in replies)),
-        [restaurant_id for reply in replies for restaurant_id in reply.restaurant_ids],
-        [restaurant for reply in replies for restaurant in reply.closed_restaurants],
-    )
 
 
 def list_top_dishes(scope: Scope, verdict: Verdict, opening: str, sequel: str) -> Reply | None:
@@ -184,8 +177,9 @@ def report_missing_dish(scope: Scope, keys: frozenset[str]) -> Reply:
     if closed := collect_dishes(scope.closed_restaurants, keys):
         text = f"You’ve only reviewed {add_article(closed[0].dish.name)} there."
         return Reply(scope.introduce(text), [], [served.restaurant for served in closed])
-    if scope.question.get_mentions("restaurant"):
-        names = join_phrases((r.name for r in scope.restaurants[:MAX_SUBJECTS]), "or")
-        text = scope.introduce(f"You haven’t reviewed that dish at {names}.")
-        return Reply(text, [restaurant.id for restaurant in scope.restaurants[:MAX_SUBJECTS]])
-    return Reply(scope.introduce("You haven’t reviewed that dish."))
+    named = scope.restaurants[:MAX_SUBJECTS] if scope.question.get_mentions("restaurant") else []
+    location = f" at {join_phrases((r.name for r in named), 'or')}" if named else ""
+    elsewhere = rank_served_dishes(collect_dishes(scope.all_restaurants, keys), "liked")[:1]
+    alternative = "".join(f", but you liked {served.describe()}" for served in elsewhere)
+    text = scope.introduce(f"You haven’t reviewed that dish{location}{alternative}.")
+    return Reply(text, [*collect_ids(*named), *(served.restaurant.id for served in elsewhere)])

@@ -7,6 +7,7 @@ from aftertaste.advisor.question.parser import Question
 
 APPROVAL_CUES = (Cue.POSITIVE, Cue.BEST, Cue.ORDER)
 TREND_CUES = (Cue.TREND, Cue.IMPROVED, Cue.DECLINED)
+JUDGEMENT_CUES = (Cue.BEST, Cue.NEGATIVE, Cue.POSITIVE, Cue.MOST, Cue.FREQUENT, *TREND_CUES)
 
 
 class Intent(StrEnum):
@@ -26,8 +27,10 @@ class Intent(StrEnum):
     RECOMMENDATION = auto()
     BEST_RESTAURANTS = auto()
     WORST_RESTAURANTS = auto()
+    BEST_AND_WORST_RESTAURANTS = auto()
     BEST_DISHES = auto()
     WORST_DISHES = auto()
+    BEST_AND_WORST_DISHES = auto()
     LAPSED = auto()
     NEW = auto()
     MOST_VISITED = auto()
@@ -48,6 +51,9 @@ def classify_question(question: Question, named_restaurant_count: int) -> Intent
         return classify_several_restaurants(question)
     if history_intent := classify_history(question):
         return history_intent
+    is_return = named_restaurant_count == 1 and question.has_cue(Cue.RETURN)
+    if is_return and asks_for_verdict(question):
+        return Intent.VERDICT
     if question.get_mentions("person") and not asks_for_restaurant(question):
         return Intent.PERSON_DISLIKES if question.has_cue(Cue.NEGATIVE) else Intent.PERSON_LIKES
     if named_restaurant_count == 1:
@@ -66,13 +72,17 @@ def classify_history(question: Question) -> Intent | None:
         return None
     if question.has_cue(Cue.WHO) and is_named:
         return Intent.COMPANIONS
-    is_judgement = question.has_cue(Cue.BEST, Cue.NEGATIVE, Cue.POSITIVE, Cue.MOST, *TREND_CUES)
-    if question.has_cue(Cue.WHEN, Cue.LAST) and not is_judgement:
+    if question.has_cue(*JUDGEMENT_CUES):
+        return None
+    if question.has_cue(Cue.WHEN, Cue.LAST):
         return Intent.LAST_VISIT
-    asks_about_past = question.has_cue(Cue.VISITED, Cue.PAST) and (
-        question.has_cue(Cue.RECENT) or question.period is not None
-    )
-    return Intent.LAST_VISIT if asks_about_past and not is_judgement else None
+    if question.has_cue(Cue.PAST):
+        recalls_meal = question.has_cue(Cue.ORDER, Cue.EAT, Cue.VISITED, Cue.DINE_IN, Cue.TAKEAWAY)
+    else:
+        recalls_meal = question.has_cue(Cue.VISITED) and not question.has_cue(Cue.ORDER)
+    is_specific = is_named or question.has_cue(Cue.RECENT) or question.period is not None
+    is_evaluation = question.has_cue(Cue.RETURN, Cue.OPINION, Cue.RATING, Cue.SUGGESTION)
+    return Intent.LAST_VISIT if recalls_meal and is_specific and not is_evaluation else None
 
 
 def classify_several_restaurants(question: Question) -> Intent:
@@ -85,25 +95,26 @@ def classify_several_restaurants(question: Question) -> Intent:
 def classify_one_restaurant(question: Question) -> Intent:
     if question.has_cue(*TREND_CUES):
         return Intent.TREND_AT
-    if not question.has_cue(Cue.DISH):
-        is_about_restaurant = (
-            question.has_cue(Cue.RATING, Cue.CLOSED)
-            or (question.expects_yes_or_no and not question.has_cue(Cue.WHAT))
-            or (
-                question.has_cue(Cue.OPINION, Cue.RETURN)
-                and not question.has_cue(Cue.ORDER, Cue.NEGATIVE, Cue.BEST, Cue.WHAT)
-            )
-        )
-        if is_about_restaurant:
-            return Intent.VERDICT
+    if asks_for_verdict(question):
+        return Intent.VERDICT
     if question.has_cue(Cue.NEGATIVE):
-        asks_both = question.has_cue(Cue.CONJUNCTION) and question.has_cue(*APPROVAL_CUES)
-        return Intent.ORDER_AND_SKIP_AT if asks_both else Intent.SKIP_AT
-    if question.has_cue(Cue.DISH, Cue.ORDER, Cue.BEST, Cue.SUGGESTION):
-        return Intent.ORDER_AT
-    if question.has_cue(Cue.WHAT) and not question.has_cue(Cue.OPINION):
-        return Intent.ORDER_AT
-    return Intent.VERDICT
+        return Intent.ORDER_AND_SKIP_AT if asks_for_both_extremes(question) else Intent.SKIP_AT
+    # An unknown word may be one of disapproval, so the answer then covers both sides.
+    is_clear = question.has_cue(*APPROVAL_CUES, Cue.SUGGESTION) or not question.unknown_terms
+    return Intent.ORDER_AT if is_clear else Intent.ORDER_AND_SKIP_AT
+
+
+def asks_for_verdict(question: Question) -> bool:
+    """Return whether the question is about the named restaurant rather than its dishes."""
+    if question.has_cue(Cue.DISH):
+        return False
+    if question.has_cue(Cue.RATING, Cue.CLOSED):
+        return True
+    if question.has_cue(Cue.WHAT):
+        return question.has_cue(Cue.OPINION) and not question.has_cue(Cue.NEGATIVE, *APPROVAL_CUES)
+    if question.expects_yes_or_no or question.has_cue(Cue.RETURN, Cue.OPINION, Cue.CONJUNCTION):
+        return True
+    return not question.has_cue(Cue.NEGATIVE, Cue.ORDER, Cue.BEST, Cue.SUGGESTION)
 
 
 def classify_notebook(question: Question) -> Intent:
@@ -120,14 +131,30 @@ def classify_notebook(question: Question) -> Intent:
         is_about_restaurants = not is_about_dishes and question.has_cue(
             Cue.PLACE, Cue.RATING, Cue.EAT, Cue.TAKEAWAY
         )
+        if asks_for_both_extremes(question):
+            if is_about_restaurants:
+                return Intent.BEST_AND_WORST_RESTAURANTS
+            return Intent.BEST_AND_WORST_DISHES
         return Intent.WORST_RESTAURANTS if is_about_restaurants else Intent.WORST_DISHES
     if asks_for_frequency(question):
         return Intent.MOST_ORDERED if is_about_dishes else Intent.MOST_VISITED
     if is_about_dishes:
         return Intent.BEST_DISHES
-    if question.has_cue(Cue.BEST, Cue.MOST, Cue.RATING):
+    if question.has_cue(Cue.BEST, Cue.MOST):
         return Intent.BEST_RESTAURANTS
+    if question.has_cue(Cue.RATING):
+        is_ranking = question.has_cue(Cue.PLACE, Cue.POSITIVE)
+        return Intent.BEST_RESTAURANTS if is_ranking else Intent.VISIT_COUNT
     return Intent.RECOMMENDATION if asks_for_meal(question) else Intent.UNSUPPORTED
+
+
+def asks_for_both_extremes(question: Question) -> bool:
+    """Return whether a conjunction separates the negative cue from an approving one."""
+    if Cue.CONJUNCTION not in question.cues:
+        return False
+    index = question.cues.index(Cue.CONJUNCTION)
+    sides = question.cues[:index], question.cues[index:]
+    return any(Cue.NEGATIVE not in side and set(APPROVAL_CUES) & set(side) for side in sides)
 
 
 def asks_for_restaurant(question: Question) -> bool:
@@ -169,7 +196,9 @@ def asks_for_meal(question: Question) -> bool:
         return True
     if question.has_cue(Cue.TAKEAWAY, Cue.DINE_IN, Cue.SUGGESTION):
         return True
+    if question.has_cue(Cue.WHAT) and question.has_cue(Cue.ADVICE, Cue.POSITIVE):
+        return True
     if question.has_cue(Cue.PLACE, Cue.EAT):
         cue_count = len({Cue.PLACE, Cue.EAT, Cue.ADVICE, Cue.POSITIVE}.intersection(question.cues))
-        return cue_count > 1 or not question.unknown_terms
+        return cue_count > 1 or all(term.role == "qualifier" for term in question.unknown_terms)
     return False

@@ -4,13 +4,12 @@ from aftertaste.advisor.answers.dishes import (
     MAX_SUBJECTS,
     build_reply,
     collect_dishes,
-    join_replies,
     list_served_dishes,
     rank_served_dishes,
 )
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH
 from aftertaste.advisor.answers.scope import Scope, get_person_names
-from aftertaste.advisor.engine import Reply
+from aftertaste.advisor.engine import Reply, join_replies
 from aftertaste.history.grammar import capitalize_first, format_count, join_phrases
 from aftertaste.history.records import filter_visits_by_people
 from aftertaste.schemas import Verdict

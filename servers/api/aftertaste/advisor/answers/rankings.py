@@ -93,10 +93,11 @@ def list_best_restaurants(scope: Scope) -> Reply:
         r.average_rating > best.average_rating for r in scope.closed_restaurants
     )
     qualifier = " still open" if has_better_closed else ""
+    tense = "was" if scope.question.period else "is"
     sequel = "Next" if by_rating else "Next, on recent form,"
     verb = "comes" if len(others) == 1 else "come"
     text = join_sentences(
-        scope.introduce(f"Your {title}{qualifier} is {best.name}: {describe_case(best)}."),
+        scope.introduce(f"Your {title}{qualifier} {tense} {best.name}: {describe_case(best)}."),
         f"{sequel} {verb} {list_with_ratings(others)}." if others else None,
     )
     return Reply(text, collect_ids(best, *others))
@@ -161,7 +162,7 @@ def compare_restaurants(scope: Scope) -> Reply:
     if abs(best.score - others[0].score) < MAX_TIE_DIFFERENCE:
         opening = f"It’s close, but I’d pick {best.name}"
     elif best.average_rating < others[0].average_rating:
-        opening = f"{best.name} is the safer bet now"
+        opening = f"{best.name} has the stronger recent record"
     else:
         opening = f"{best.name} comes out ahead"
     text = join_sentences(

@@ -75,7 +75,9 @@ def write_trend(restaurant: RestaurantRecord) -> str:
 def give_verdict(scope: Scope) -> Reply:
     """Say whether to go back. The wording also answers "should I avoid it?" unambiguously."""
     restaurant = scope.restaurants[0]
-    name, rating = restaurant.name, describe_rating(restaurant)
+    name, rating = restaurant.name, describe_rating(restaurant, " ".join(scope.labels))
+    if restaurant.area and scope.question.has_cue(Cue.WHERE):
+        name = f"{name} ({restaurant.area})"
     if is_good(restaurant):
         verdict = f"{name} is worth going back to: {rating}."
     elif is_poor(restaurant):

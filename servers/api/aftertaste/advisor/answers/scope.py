@@ -20,7 +20,8 @@ class Scope:
     question: Question
     restaurants: Sequence[RestaurantRecord]
     closed_restaurants: Sequence[RestaurantRecord]
-    mode: Mode | None
+    # Every open restaurant, without the restrictions.
+    all_restaurants: Sequence[RestaurantRecord]
     # Adverbials for the restrictions in force, such as "in Soho" and "with Maya".
     labels: Sequence[str]
 
@@ -59,7 +60,7 @@ def build_scope(question: Question, restaurants: Sequence[RestaurantRecord]) -> 
         question,
         restaurants=[restaurant for restaurant in selected if not restaurant.closed],
         closed_restaurants=[restaurant for restaurant in selected if restaurant.closed],
-        mode=mode,
+        all_restaurants=[restaurant for restaurant in restaurants if not restaurant.closed],
         labels=labels,
     )
 
@@ -84,9 +85,11 @@ def find_mode(question: Question) -> Mode | None:
     """Return the requested mode. A named restaurant or dish is judged on all of its reviews."""
     if question.get_mentions("restaurant") or question.get_mentions("dish"):
         return None
-    if question.has_cue(Cue.TAKEAWAY) != question.has_cue(Cue.DINE_IN):
-        return "takeaway" if question.has_cue(Cue.TAKEAWAY) else "dineIn"
-    return None
+    # The last one is the request: "can't face going out, what should I order in?"
+    mode_cues = [cue for cue in question.cues if cue in (Cue.TAKEAWAY, Cue.DINE_IN)]
+    if not mode_cues:
+        return None
+    return "takeaway" if mode_cues[-1] == Cue.TAKEAWAY else "dineIn"
 
 
 def remove_excluded(

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH, collect_ids
 from aftertaste.advisor.answers.scope import Scope
 from aftertaste.advisor.engine import Reply
+from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.advisor.question.spelling import stem_word
 from aftertaste.advisor.question.subjects import UnknownTerm
 from aftertaste.history.grammar import join_sentences
@@ -16,11 +17,18 @@ OFFER = "I can tell you where to eat, what to reorder or skip, or where a dish w
 
 
 def decline_question(scope: Scope) -> Reply:
+    question = scope.question
+    if not question.unknown_terms and not question.has_cue(Cue.UNSUPPORTED):
+        return Reply(f"I go by your own reviews. {OFFER}")
     return Reply(f"Your reviews don’t answer that one. {OFFER}")
 
 
+def write_caveat(term: UnknownTerm) -> str:
+    return f"Your reviews don’t mention “{term.text}”."
+
+
 def report_unknown_subject(term: UnknownTerm) -> Reply:
-    return Reply(f"Your reviews don’t mention “{term.text}”. {OFFER}")
+    return Reply(join_sentences(write_caveat(term), OFFER))
 
 
 def report_empty_scope(scope: Scope, named: Sequence[RestaurantRecord]) -> Reply:

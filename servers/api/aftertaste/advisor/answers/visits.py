@@ -1,5 +1,7 @@
 """Answers about past visits: the latest, the number, and how the ratings have moved."""
 
+from statistics import fmean
+
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH, collect_ids
 from aftertaste.advisor.answers.restaurant import write_trend
 from aftertaste.advisor.answers.scope import Scope
@@ -8,6 +10,7 @@ from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.history.dish_advice import MAX_LISTED_DISHES
 from aftertaste.history.grammar import (
     add_article,
+    format_average,
     format_count,
     format_date,
     format_stars,
@@ -60,7 +63,11 @@ def count_visits(scope: Scope) -> Reply:
     if not scope.question.get_mentions("restaurant"):
         meal_count = format_count(sum(len(r.visits) for r in restaurants), "meal")
         place_count = format_count(len(restaurants), "place")
-        return Reply(scope.introduce(f"The reviews I can see cover {meal_count} at {place_count}."))
+        average = format_average(fmean(visit.rating for r in restaurants for visit in r.visits))
+        text = (
+            f"The reviews I can see cover {meal_count} at {place_count}, averaging {average} stars."
+        )
+        return Reply(scope.introduce(text))
     restaurant = scope.restaurants[0]
     count = format_count(len(restaurant.visits), get_visit_noun(restaurant))
     date = format_date(restaurant.latest_visit.date, scope.question.current_date)

@@ -14,6 +14,8 @@ class Cue(StrEnum):
     """One element of a question's meaning. `data/cues.txt` lists the phrases of each."""
 
     PLACE = auto()
+    WHERE = auto()
+    ALTERNATIVE = auto()
     WHAT = auto()
     DISH = auto()
     ORDER = auto()
@@ -79,10 +81,15 @@ CATEGORY_PHRASES = {
     for header, phrases in read_sections(DATA_DIRECTORY / "categories.txt").items()
     for name in header.split()
 }
-FOOD_STEMS = frozenset(CATEGORY_PHRASES).union(
-    stem_word(build_name_key(name).split()[-1])
+_FOOD_NAMES = [
+    [stem_word(word) for word in build_name_key(name).split()]
     for name in [*read_dish_names(), *read_sections("foods.txt")["food"]]
-)
+]
+FOOD_STEMS = frozenset([*CATEGORY_PHRASES, *(stems[-1] for stems in _FOOD_NAMES)]) - {
+    stem_word(word) for word in QUESTION_WORDS
+}
+# Two-word dishes, whose words may be everyday words on their own: "hot pot", "dim sum".
+FOOD_STEM_PAIRS = frozenset(tuple(stems) for stems in _FOOD_NAMES if len(stems) == 2)
 
 
 def is_food_word(word: str) -> bool:
@@ -102,7 +109,5 @@ def find_known_form(word: str) -> str | None:
 
 def correct_typo(word: str) -> str | None:
     """Return the known word of which `word`, or its base form, is a typo."""
-    if is_food_word(word):
-        return None
     matches = (find_closest(form, _CORRECTIONS) for form in generate_base_forms(word))
     return next((match[0] for match in matches if match), None)

@@ -7,7 +7,6 @@ from aftertaste.advisor.question.lexicon import (
     GRAMMAR,
     QUESTION_WORDS,
     correct_typo,
-    is_food_word,
 )
 from aftertaste.advisor.question.name_index import (
     OPTIONAL_WORDS,
@@ -21,6 +20,8 @@ from aftertaste.advisor.question.tokens import Token, find_runs, follows_marker
 MAX_TYPO_SPAN_WORDS = 6
 # An edit costs this many matched characters when overlapping candidates are compared.
 TYPO_PENALTY = 2
+# Typos and a leading optional word make a span longer than the name that it spells.
+MAX_LENGTH_EXCESS = 3
 WHOLE_NAME_PRIORITY: tuple[NameKind, ...] = ("restaurant", "person", "area", "dish")
 FOOD_WORD_PRIORITY: tuple[NameKind, ...] = ("dish", "restaurant", "area", "person")
 
@@ -56,7 +57,7 @@ def generate_whole_names(
         for stop in range(start + 1, len(tokens) + 1):
             span, span_tokens = range(start, stop), tokens[start:stop]
             form = build_compact_form([token.key for token in span_tokens])
-            if len(form) > index.max_form_length + TYPO_PENALTY:
+            if len(form) > index.max_form_length + MAX_LENGTH_EXCESS:
                 break
             names, typo_count = index.find_whole_name(form, may_hold_typo(span_tokens))
             names = {name for name in names if is_used_as_name(tokens, span, name)}
@@ -67,7 +68,7 @@ def generate_whole_names(
 
 def may_hold_typo(span_tokens: Sequence[Token]) -> bool:
     if len(span_tokens) == 1:
-        return span_tokens[0].known_form is None and not is_food_word(span_tokens[0].key)
+        return span_tokens[0].known_form is None and not span_tokens[0].is_food
     return len(span_tokens) <= MAX_TYPO_SPAN_WORDS and any(
         token.word not in QUESTION_WORDS for token in span_tokens
     )
@@ -92,7 +93,10 @@ def is_used_as_name(tokens: Sequence[Token], span: range, name: IndexedName) -> 
 def could_be_name_word(tokens: Sequence[Token], token_index: int, index: NameIndex) -> bool:
     token = tokens[token_index]
     if token.known_form is None:
-        return bool(index.find_by_word(token.key)) or correct_typo(token.key) is None
+        return token.is_food or bool(index.find_by_word(token.key)) or not correct_typo(token.key)
+    neighbors = [*tokens[max(0, token_index - 1) : token_index], *tokens[token_index + 1 :][:1]]
+    if any(is_name_pair(token, neighbor, index) for neighbor in neighbors):
+        return True
     # An everyday word stands for a name only in a name's position, as in "at the corner".
     return (
         token.word not in QUESTION_WORDS
@@ -101,10 +105,19 @@ def could_be_name_word(tokens: Sequence[Token], token_index: int, index: NameInd
     )
 
 
+def is_name_pair(first: Token, second: Token, index: NameIndex) -> bool:
+    """Return whether two different words, neither a question word, belong to one name."""
+    return (
+        first.key != second.key
+        and QUESTION_WORDS.isdisjoint([first.word, second.word])
+        and bool(index.find_by_words([first.key, second.key], allow_typos=True))
+    )
+
+
 def find_partial_names(tokens: Sequence[Token], run: range, index: NameIndex) -> list[Mention]:
     """Match a run of name words as part of one name, or as a dish with words before it."""
     words = [tokens[i].key for i in run]
-    is_food = is_food_word(words[-1])
+    is_food = tokens[run[-1]].is_food
     names = index.find_by_words(words, allow_typos=len(words) > 1 or not is_food)
     if len(words) == 1:
         names = names | index.find_by_category(words[0])
@@ -115,6 +128,9 @@ def find_partial_names(tokens: Sequence[Token], run: range, index: NameIndex) ->
         return []
     # "Golden Dragon" must not match "Golden Wok", but "lamb curry" may match the other curries.
     head = find_partial_names(tokens, run[-1:], index)
+    if not head and (len(run) > 2 or (tokens[run[0]].is_food and not is_food)):
+        # The last word is a nickname or a filler, as in "sticky toffee pud".
+        return find_partial_names(tokens, run[:-1], index)
     if not head or head[0].kind != "dish":
         return []
     modifiers = find_partial_names(tokens, run[:-1], index)

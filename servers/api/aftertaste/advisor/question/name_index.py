@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from functools import cache
+from itertools import takewhile
 from typing import Literal, NamedTuple
 
-from aftertaste.advisor.question.lexicon import CATEGORY_PHRASES
+from aftertaste.advisor.question.lexicon import CATEGORY_PHRASES, QUESTION_WORDS
 from aftertaste.advisor.question.spelling import find_closest, stem_word
 from aftertaste.history.people import RELATION_KEYS
 from aftertaste.history.records import RestaurantRecord
@@ -14,6 +15,7 @@ from aftertaste.name_key import build_name_key
 NameKind = Literal["restaurant", "dish", "person", "area"]
 # Words that people add to a name, or leave out of it, without meaning another name.
 OPTIONAL_WORDS = frozenset({"the", "and", "n"})
+NAME_ABBREVIATIONS = {"street": "st", "saint": "st", "road": "rd", "avenue": "ave", "mister": "mr"}
 MIN_UNSPACED_PART_LENGTH = 2
 
 
@@ -27,13 +29,18 @@ class IndexedName(NamedTuple):
 def build_compact_form(words: Sequence[str]) -> str:
     """Join `words` so that spacing, optional words and a final plural make no difference."""
     required_words = [word for word in words if word not in OPTIONAL_WORDS] or words
-    return stem_word("".join(required_words))
+    return stem_word("".join(NAME_ABBREVIATIONS.get(word, word) for word in required_words))
 
 
 def collect_names(restaurants: Sequence[RestaurantRecord]) -> set[IndexedName]:
     names = set()
     for restaurant in restaurants:
-        names.add(IndexedName("restaurant", restaurant.id, build_name_key(restaurant.name)))
+        key = build_name_key(restaurant.name)
+        names.add(IndexedName("restaurant", restaurant.id, key))
+        # Single question words are never matched as parts, so "Why Not Café" needs "why not".
+        leading_words = list(takewhile(QUESTION_WORDS.__contains__, key.split()))[: key.count(" ")]
+        if len(set(leading_words) - OPTIONAL_WORDS) > 1:
+            names.add(IndexedName("restaurant", restaurant.id, " ".join(leading_words)))
         if area_key := build_name_key(restaurant.area or ""):
             names.add(IndexedName("area", area_key, area_key))
         names.update(IndexedName("dish", dish.key, dish.key) for dish in restaurant.dishes)

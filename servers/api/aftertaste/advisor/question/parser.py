@@ -4,7 +4,16 @@ import datetime
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from aftertaste.advisor.question.cues import CueMatch, collect_cues, match_cues
+from aftertaste.advisor.question.cues import (
+    collect_cues,
+    find_request_clauses,
+    match_cues,
+)
+from aftertaste.advisor.question.exclusions import (
+    drop_excluding_negations,
+    find_excluded_mentions,
+    find_exclusion,
+)
 from aftertaste.advisor.question.lexicon import GRAMMAR, Cue, correct_typo
 from aftertaste.advisor.question.mentions import Mention, find_mentions
 from aftertaste.advisor.question.name_index import NameIndex, NameKind
@@ -13,8 +22,6 @@ from aftertaste.advisor.question.subjects import UnknownTerm, find_unknown_terms
 from aftertaste.advisor.question.tokens import Token, tokenize_question
 from aftertaste.history.records import RestaurantRecord
 
-# Words that can stand between an exclusion and its name: "not at the Blue Lantern".
-EXCLUSION_LINKS = frozenset({"the", "at", "in", "from", "for", "more", "any"})
 NUMBER_VALUES = {
     form: value
     for value, word in enumerate(GRAMMAR["number"], start=1)
@@ -66,8 +73,8 @@ def parse_question(
         excluded_mentions=excluded,
         unknown_terms=[
             term
-            for term in find_unknown_terms(tokens, mentions)
-            if term.text and not find_exclusion(tokens, term.span, cue_matches)
+            for term in find_unknown_terms(tokens, mentions, find_request_clauses(cue_matches))
+            if not find_exclusion(tokens, term.span, cue_matches)
         ],
         period=find_period(words, current_date),
         list_length=find_list_length(words),
@@ -77,45 +84,9 @@ def parse_question(
 
 
 def correct_token(token: Token) -> Token:
-    if token.known_form or token.is_capitalized:
+    if token.known_form or token.is_capitalized or token.is_food:
         return token
     return replace(token, known_form=correct_typo(token.key))
-
-
-def find_exclusion(
-    tokens: Sequence[Token], span: range, cue_matches: Sequence[CueMatch]
-) -> CueMatch | None:
-    """Return the phrase, such as "except" or "not", that excludes the name at `span`."""
-    start = span.start
-    while start > 0 and tokens[start - 1].word in EXCLUSION_LINKS:
-        start -= 1
-    for match in cue_matches:
-        if start <= match.span.stop <= span.start:
-            # In "what didn't Maya like", the negation belongs to the verb.
-            is_determiner = tokens[match.span.start].word in ("not", "no")
-            if Cue.EXCLUSION in match.cues or (Cue.NEGATION in match.cues and is_determiner):
-                return match
-    return None
-
-
-def find_excluded_mentions(
-    tokens: Sequence[Token], mentions: Sequence[Mention], cue_matches: Sequence[CueMatch]
-) -> list[Mention]:
-    excluded: list[Mention] = []
-    for mention in mentions:
-        gap = tokens[excluded[-1].span.stop : mention.span.start] if excluded else []
-        continues_list = [token.word for token in gap] in (["and"], ["or"])
-        if continues_list or find_exclusion(tokens, mention.span, cue_matches):
-            excluded.append(mention)
-    return excluded
-
-
-def drop_excluding_negations(
-    cue_matches: Sequence[CueMatch], tokens: Sequence[Token], excluded: Sequence[Mention]
-) -> list[CueMatch]:
-    """Remove each negation that applies to a name, so that it does not also negate a cue."""
-    used = [find_exclusion(tokens, mention.span, cue_matches) for mention in excluded]
-    return [match for match in cue_matches if match not in used]
 
 
 def find_list_length(words: Sequence[str]) -> int | None:

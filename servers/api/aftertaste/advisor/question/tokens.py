@@ -2,9 +2,16 @@
 
 import re
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import pairwise
 
-from aftertaste.advisor.question.lexicon import GRAMMAR, find_known_form
+from aftertaste.advisor.question.lexicon import (
+    FOOD_STEM_PAIRS,
+    GRAMMAR,
+    find_known_form,
+    is_food_word,
+)
+from aftertaste.advisor.question.spelling import stem_word
 from aftertaste.name_key import build_name_key
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:.!?…()\n，。？！、]+| [-–—] ")
@@ -21,6 +28,7 @@ class Token:
     clause_index: int
     # True for a capital letter that neither the start of a clause nor the typing style explains.
     is_capitalized: bool
+    is_food: bool
 
     @property
     def word(self) -> str:
@@ -34,8 +42,21 @@ def tokenize_question(question: str) -> list[Token]:
         for word_index, text in enumerate(WORD_PATTERN.findall(clause)):
             key = SYMBOL_WORDS.get(text) or build_name_key(text)
             is_capitalized = has_lowercase_words and word_index > 0 and text[0].isupper()
-            tokens.append(Token(text, key, find_known_form(key), clause_index, is_capitalized))
-    return tokens
+            tokens.append(
+                Token(
+                    text, key, find_known_form(key), clause_index, is_capitalized, is_food_word(key)
+                )
+            )
+    return mark_food_pairs(tokens)
+
+
+def mark_food_pairs(tokens: Sequence[Token]) -> list[Token]:
+    stems = [stem_word(token.key) for token in tokens]
+    starts = {index for index, pair in enumerate(pairwise(stems)) if pair in FOOD_STEM_PAIRS}
+    return [
+        replace(token, known_form=None, is_food=True) if starts & {index - 1, index} else token
+        for index, token in enumerate(tokens)
+    ]
 
 
 def follows_marker(tokens: Sequence[Token], index: int, markers: Collection[str]) -> bool:
