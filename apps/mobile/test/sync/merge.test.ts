@@ -5,8 +5,9 @@ import {
 } from '../../src/database/restaurantWrites';
 import { getReview } from '../../src/database/reviewQueries';
 import { deleteReview, saveReview } from '../../src/database/reviewWrites';
+import { buildReviewValues } from '../support/reviewBuilders';
 import { advanceClock, installFakeClock } from './support/clock';
-import { createDevices, getCloudText, REVIEW_VALUES, syncAll } from './support/SyncDevice';
+import { createDevices, getCloudText, syncAll } from './support/SyncDevice';
 
 installFakeClock();
 
@@ -91,7 +92,7 @@ describe('reviews', () => {
     advanceClock({ days });
     await second.sync();
 
-    const values = { ...REVIEW_VALUES, notes: 'edited' };
+    const values = buildReviewValues({ notes: 'edited' });
     await saveReview(second.database, { reviewId, editedReview, values });
     await syncAll(second, first);
 

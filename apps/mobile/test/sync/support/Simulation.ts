@@ -33,7 +33,7 @@ export class Simulation {
   /** The latest confirmation of "Delete all data", by the confirming device's clock. */
   deleteAllTimeMs = -Infinity;
   private trueTimeMs = START_TIME_MS;
-  private readonly accountSnapshots: FakeCloudAccount[] = [new Map()];
+  private readonly accountSnapshots: FakeCloudAccount[] = [];
 
   private constructor(
     readonly devices: SyncDevice[],

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import { openNotebookDatabase } from '../../../src/database/openNotebookDatabase';
 import { getReview, listReviews } from '../../../src/database/reviewQueries';
 import { saveReview } from '../../../src/database/reviewWrites';
@@ -12,21 +10,11 @@ import type { SyncSession } from '../../../src/sync/SyncSession';
 import type { FakeCloudAccount } from '../../fakes/FakeCloudFiles';
 import { FakeFileSystem } from '../../fakes/FakeFileSystem';
 import { FakeSyncStore } from '../../fakes/FakeSyncStore';
+import { addReview, buildDish, buildReviewValues } from '../../support/reviewBuilders';
 import { openTestConnection, type TestConnection } from '../../support/testDatabase';
 
-export const REVIEW_VALUES: ReviewValues = {
-  restaurantName: 'Blue Lantern',
-  restaurantKind: null,
-  restaurantArea: '',
-  visitDate: '2026-01-09',
-  mode: 'dineIn',
-  rating: 4,
-  forWhom: '',
-  worked: '',
-  skip: '',
-  notes: '',
-  dishes: [{ name: 'Dumplings', verdict: 'liked', rating: null, note: '' }],
-};
+// Earlier than the date on any simulated clock, because a visit cannot be in the future.
+const visitDate = '2026-01-09';
 
 /** A phone with sync on: real SQLite and the real repositories, on an in-memory cloud. */
 export class SyncDevice {
@@ -57,10 +45,7 @@ export class SyncDevice {
   }
 
   addReview(values: Partial<ReviewValues> = {}) {
-    return saveReview(this.database, {
-      reviewId: createUuid(),
-      values: { ...REVIEW_VALUES, ...values },
-    });
+    return addReview(this.database, { visitDate, dishes: [buildDish('Dumplings')], ...values });
   }
 
   async editReview(reviewId: string, values: Partial<ReviewValues>) {
@@ -69,7 +54,11 @@ export class SyncDevice {
     return saveReview(this.database, {
       reviewId,
       editedReview,
-      values: { ...REVIEW_VALUES, restaurantName: editedReview.restaurantName, ...values },
+      values: buildReviewValues({
+        visitDate,
+        restaurantName: editedReview.restaurantName,
+        ...values,
+      }),
     });
   }
 
