@@ -1,0 +1,5 @@
+import { DraftsBanner } from './DraftsBanner';
+
+export function DraftsSection() {
+  return <DraftsBanner />;
+}
