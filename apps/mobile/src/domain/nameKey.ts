@@ -10,6 +10,8 @@ const LATIN_REPLACEMENTS: Record<string, string> = {
   œ: 'oe',
 };
 
+const PLAIN_TEXT = /^[A-Za-z0-9 ]*$/;
+
 function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
@@ -19,6 +21,9 @@ function collapseSpaces(text: string): string {
  * punctuation and symbols. Marks of other scripts are kept, because they distinguish words.
  */
 export function foldText(text: string): string {
+  if (PLAIN_TEXT.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()
