@@ -2,6 +2,7 @@
 
 import argparse
 import logging
+import os
 
 import uvicorn
 
@@ -16,7 +17,7 @@ KEEP_ALIVE_SECONDS = 75
 
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m aftertaste", description="Serve the API.")
-    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--host", default=os.environ.get("UVICORN_HOST", "127.0.0.1"))
     parser.add_argument("--port", type=int, default=8000)
     arguments = parser.parse_args()
     settings = Settings()

@@ -87,7 +87,7 @@ def run_server(
     ):
         variables |= {"DATABASE_URL": database_url, "TMPDIR": temporary_directory}
         process = subprocess.Popen(
-            [sys.executable, "-m", "aftertaste", "--port", str(port)],
+            [sys.executable, "-m", "aftertaste", "--host", "127.0.0.1", "--port", str(port)],
             cwd=SERVER_DIRECTORY,
             env=os.environ | variables,
             stdout=log_file,
