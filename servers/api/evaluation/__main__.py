@@ -2,14 +2,16 @@
 
 import argparse
 import os
-from contextlib import nullcontext
+from collections.abc import Iterator
+from contextlib import contextmanager
 from importlib import import_module
 from pathlib import Path
 from typing import get_args
 
 import httpx
 
-from evaluation.server import run_server
+from dev.databases import create_temporary_database
+from dev.server_process import run_server
 from evaluation.suite_options import Split, SuiteOptions
 
 SUITE_NAMES = ("text", "speech", "advisor")
@@ -40,12 +42,20 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
+@contextmanager
+def open_client(url: str | None) -> Iterator[httpx.Client]:
+    """Connect to `url`, or to a new server on a temporary database if `url` is None."""
+    if url:
+        with httpx.Client(base_url=url, timeout=REQUEST_TIMEOUT_SECONDS) as client:
+            yield client
+    else:
+        with create_temporary_database() as database_url, run_server(database_url) as server:
+            yield server.client
+
+
 def main() -> None:
     arguments = parse_arguments()
-    with (
-        nullcontext(arguments.url) if arguments.url else run_server() as url,
-        httpx.Client(base_url=url, timeout=REQUEST_TIMEOUT_SECONDS) as client,
-    ):
+    with open_client(arguments.url) as client:
         options = SuiteOptions(client, arguments.data, arguments.split)
         for suite_name in [arguments.suite] if arguments.suite else SUITE_NAMES:
             print(f"\n== {suite_name} ({options.split}) ==")

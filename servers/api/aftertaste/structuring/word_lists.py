@@ -11,7 +11,7 @@ from pathlib import Path
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
-def read_sections(file_name: str) -> dict[str, list[str]]:
+def read_sections(file_name: str | Path) -> dict[str, list[str]]:
     """Return the expanded entries of each section. Entries above any header have the key ""."""
     sections: dict[str, list[str]] = defaultdict(list)
     section_name = ""

@@ -32,7 +32,9 @@ def run_suite(options: SuiteOptions) -> None:
     if options.data_directory:
         cases = load_written_cases(options.data_directory, options.split)
         totals = summarize_scores(_score_cases(options, cases, describe_dish_errors))
-        rows.append(_format_row("written reviews", str(len(cases)), "", "", f"{totals.dish_f1:.2f}"))
+        rows.append(
+            _format_row("written reviews", str(len(cases)), "", "", f"{totals.dish_f1:.2f}")
+        )
     print("\n".join(rows))
 
 

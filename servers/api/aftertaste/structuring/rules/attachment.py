@@ -2,17 +2,17 @@
 
 from dataclasses import dataclass, field, replace
 
-from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.dish_groups import group_mentions
 from aftertaste.structuring.rules.dishes import Dish, DishMentions
 from aftertaste.structuring.rules.opinion_targets import find_forward_target, takes_focus
-from aftertaste.structuring.rules.opinions import Opinion, read_opinion
+from aftertaste.structuring.rules.opinions import OPPOSITE_VERDICTS, Opinion, read_opinion
 from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.syntax import (
     MENTION_TAGS,
     find_copula,
     find_governor,
     find_lead_start,
+    find_subject,
 )
 from aftertaste.structuring.rules.tags import Tag
 from aftertaste.structuring.rules.tokenizer import Boundary
@@ -23,11 +23,6 @@ MAX_DISTANCE = 30
 DISTANT_FACTOR = 0.6
 CONTRAST_FACTOR = 1.5
 IMPLIED_WEIGHT = 1.0
-OPPOSITE_VERDICTS: dict[Verdict, Verdict] = {
-    "liked": "disliked",
-    "disliked": "liked",
-    "neutral": "liked",
-}
 
 
 @dataclass
@@ -73,7 +68,9 @@ class _Walker:
         elif mention.has_tag(Tag.COMPONENT_MENTION):
             if takes_focus(mention) and self._focus not in self._mentions.absent:
                 self._focus = self._last_dish_mention
-        elif mention.has_tag(Tag.RATING) or mention in self._mentions.absent or takes_focus(mention):
+        elif (
+            mention.has_tag(Tag.RATING) or mention in self._mentions.absent or takes_focus(mention)
+        ):
             self._focus = mention
 
     def visit_opinion(self, opinion: Opinion) -> None:
@@ -99,9 +96,14 @@ class _Walker:
         return any(not dish.opinions for dish in self._get_dishes(self._focus))
 
     def _find_backward_target(self, opinion: Opinion) -> Phrase:
+        """Return the focus, or the last dish if only food can be meant: "it was delicious"."""
         is_about_food = opinion.phrase.has_tag(Tag.FOOD_SPECIFIC, Tag.REORDER)
-        is_focus_food = self._focus.has_tag(Tag.DISH_MENTION, Tag.WHOLE_MEAL)
-        target = self._last_dish_mention if is_about_food and not is_focus_food else self._focus
+        keeps_focus = (
+            not is_about_food
+            or self._focus.has_tag(Tag.DISH_MENTION, Tag.WHOLE_MEAL)
+            or find_subject(opinion.phrase) is self._focus
+        )
+        target = self._focus if keeps_focus else self._last_dish_mention
         return target if opinion.start - target.end <= MAX_DISTANCE else NO_PHRASE
 
     def _add_dish_opinion(self, mention: Phrase, opinion: Opinion) -> None:
@@ -121,9 +123,9 @@ class _Walker:
                     weight *= DISTANT_FACTOR
                 if opinion.start - previous.phrase.end > NEAR_DISTANCE:
                     weight *= DISTANT_FACTOR
-            is_hypothetical = opinion.is_hypothetical or (is_hearsay and previous is None and (
-                opinion.start - mention.end <= 2
-            ))
+            is_hypothetical = opinion.is_hypothetical or (
+                is_hearsay and previous is None and (opinion.start - mention.end <= 2)
+            )
             dish.opinions.append(replace(opinion, weight=weight, is_hypothetical=is_hypothetical))
 
     def _imply_opinion(self, mention: Phrase) -> None:
@@ -142,8 +144,11 @@ class _Walker:
         elif (
             transcript.is_preceded_by(lead_start, Tag.SAME_BEFORE)
             or transcript.find_end(mention.end, Tag.SAME_AFTER)
-            or (find_governor(mention).has_tag(Tag.AND) and self._groups[mention][0] is mention
-                and mention.find_next(across=Boundary.COMMA) is NO_PHRASE)
+            or (
+                find_governor(mention).has_tag(Tag.AND)
+                and self._groups[mention][0] is mention
+                and mention.find_next(across=Boundary.COMMA) is NO_PHRASE
+            )
         ):
             verdict = last.verdict
         else:

@@ -18,13 +18,29 @@ def group_mentions(transcript: Transcript, dishes: dict[Phrase, Dish]) -> list[l
             lists[-1].append(mention)
         else:
             lists.append([mention])
-    return [group for mentions in lists for group in _split_list(transcript, mentions)]
+    return [
+        group
+        for mentions in lists
+        for part in _split_unconnected_tail(mentions)
+        for group in _split_list(transcript, part)
+    ]
 
 
 def _continues_list(previous: Phrase, mention: Phrase) -> bool:
     listed_before = find_listed_before(mention)
     # An accompaniment may stand between them: "the salmon with peas and the duck".
     return previous in (listed_before, find_governor(listed_before).find_previous())
+
+
+def _split_unconnected_tail(mentions: list[Phrase]) -> list[list[Phrase]]:
+    """Separate a last dish that no comma, "and" or "all" connects with those before it."""
+    last = mentions[-1]
+    is_connected = (
+        find_governor(last) is NO_PHRASE
+        or find_governor(last).has_tag(Tag.AND)
+        or last.find_next(Tag.COPULA).has_tag(Tag.COLLECTIVE)
+    )
+    return [mentions] if is_connected or len(mentions) == 1 else [mentions[:-1], [last]]
 
 
 def _split_list(transcript: Transcript, mentions: list[Phrase]) -> list[list[Phrase]]:
@@ -42,7 +58,13 @@ def _count_subjects(transcript: Transcript, mentions: list[Phrase]) -> int:
     has_opinion_before = governor.has_tag(*OPINION_VERB_TAGS)
     if copula is NO_PHRASE:
         next_phrase = last.find_next(*DEGREE_TAGS, across=Boundary.NONE)
-        return 1 if has_opinion_before and next_phrase.has_tag(*OPINION_TAGS) and not next_phrase.has_tag(*OPINION_VERB_TAGS) else 0
+        return (
+            1
+            if has_opinion_before
+            and next_phrase.has_tag(*OPINION_TAGS)
+            and not next_phrase.has_tag(*OPINION_VERB_TAGS)
+            else 0
+        )
     is_object = (
         has_opinion_before
         or governor.has_tag(Tag.PREPOSITION, Tag.COPULA)

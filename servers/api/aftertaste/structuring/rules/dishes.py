@@ -12,7 +12,13 @@ from aftertaste.structuring.rules.syntax import (
     find_lead_start,
     is_subject,
 )
-from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_TAGS, OPINION_VERB_TAGS, Tag
+from aftertaste.structuring.rules.tags import (
+    DEGREE_TAGS,
+    OPINION_TAGS,
+    OPINION_VERB_TAGS,
+    QUALITY_TAGS,
+    Tag,
+)
 from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Transcript
 
@@ -64,7 +70,9 @@ def collect_dishes(transcript: Transcript, phrases: list[Phrase]) -> DishMention
         elif not mention.has_tag(Tag.UNLISTED) or _is_in_dish_position(mention, is_eaten):
             dish = _find_or_create_dish(transcript, mention, dishes_by_word)
             dish.mentions.append(mention)
-            dish.is_eaten |= is_eaten or (inherits and bool(previous_dish and previous_dish.is_eaten))
+            dish.is_eaten |= is_eaten or (
+                inherits and bool(previous_dish and previous_dish.is_eaten)
+            )
             result.dishes[mention] = dish
         else:
             continue
@@ -84,8 +92,12 @@ def _is_in_dish_position(mention: Phrase, is_eaten: bool) -> bool:
     governor = find_governor(mention)
     if is_eaten or governor.has_tag(*OPINION_VERB_TAGS) or governor.key in ("get", "order"):
         return has_determiner or mention.find_next().has_tag(Tag.AND)
-    if find_copula(mention) is not NO_PHRASE:
-        return True
+    copula = find_copula(mention)
+    if copula is not NO_PHRASE:
+        # "Sequoia is great" is about a restaurant or a person.
+        return has_determiner or copula.key not in ("is", "are")
+    if has_determiner and mention.find_next(Tag.PREPOSITION).has_tag(Tag.RESTAURANT):
+        return not governor.has_tag(Tag.PREPOSITION)
     is_listed = find_listed_before(mention) is not NO_PHRASE or mention.find_next(
         *LEAD_TAGS, Tag.AND, across=Boundary.COMMA
     ).has_tag(Tag.DISH_MENTION)
@@ -94,7 +106,8 @@ def _is_in_dish_position(mention: Phrase, is_eaten: bool) -> bool:
     if has_determiner:
         is_complement = governor.has_tag(Tag.COPULA) or governor.key == "for"
         return is_listed or is_complement or (is_judged and not governor.has_tag(Tag.PREPOSITION))
-    return mention.boundary > Boundary.NONE and next_phrase.has_tag(*OPINION_TAGS)
+    is_hedged = mention.find_next(across=Boundary.COMMA).has_tag(Tag.HEDGE)
+    return mention.boundary > Boundary.NONE and (is_hedged or next_phrase.has_tag(*OPINION_TAGS))
 
 
 def _is_absent(transcript: Transcript, mention: Phrase) -> bool:
@@ -123,8 +136,13 @@ def _is_absent(transcript: Transcript, mention: Phrase) -> bool:
 def _is_accompaniment(transcript: Transcript, previous: Phrase, mention: Phrase) -> bool:
     """Recognize "salmon with [peas]", "it came with [rice]" and "better than [the soup]"."""
     governor = find_governor(mention)
-    if not governor.has_tag(Tag.ACCOMPANIMENT) or previous is NO_PHRASE:
+    if previous is NO_PHRASE:
         return False
+    if mention.find_previous().has_tag(*QUALITY_TAGS) and not is_subject(mention):
+        # The ingredient completes a description: "drowning in [cheese]", "had no [chicken]".
+        return transcript.has_word_tag(mention.start - 1, Tag.PREPOSITION, Tag.NEGATION, Tag.VERB)
+    if not governor.has_tag(Tag.ACCOMPANIMENT):
+        return governor.key in ("much", "enough", "mostly", "more") and not is_subject(mention)
     if governor.find_previous() is previous:
         return True
     before = governor.find_previous()
@@ -133,8 +151,11 @@ def _is_accompaniment(transcript: Transcript, previous: Phrase, mention: Phrase)
         mention.start - previous.end <= MAX_ACCOMPANIMENT_DISTANCE
         and transcript.get_boundary_between(previous.end, mention.start) < Boundary.SENTENCE
         and find_copula(mention) is NO_PHRASE
+        and mention.find_next(across=Boundary.COMMA).key != "which"
         and not before.has_tag(Tag.RATING)
-        and not transcript.is_preceded_by(lead_start, Tag.SAME_BEFORE, Tag.EXCEPTION, Tag.IMPERATIVE)
+        and not transcript.is_preceded_by(
+            lead_start, Tag.SAME_BEFORE, Tag.EXCEPTION, Tag.IMPERATIVE
+        )
     )
 
 
@@ -148,8 +169,10 @@ def _replaces(transcript: Transcript, previous: Phrase, mention: Phrase) -> bool
     is_verdict_between = transcript.has_phrase_between(previous.end, mention.start, *OPINION_TAGS)
     return not is_verdict_between and (
         transcript.has_phrase_between(previous.end, mention.start, Tag.STRONG_CORRECTION)
-        or phrase.key in ("no", "actually")
-        and phrase.find_next(*LEAD_TAGS, across=Boundary.COMMA) is mention
+        or (
+            phrase.key in ("no", "actually")
+            and phrase.find_next(*LEAD_TAGS, across=Boundary.COMMA) is mention
+        )
     )
 
 

@@ -67,7 +67,9 @@ class KnownNames:
         if not spans or not names:
             return []
         spelling, sound = (
-            process.cdist(list(map(encode, span_keys)), list(map(encode, name_keys)), scorer=fuzz.ratio)
+            process.cdist(
+                list(map(encode, span_keys)), list(map(encode, name_keys)), scorer=fuzz.ratio
+            )
             for encode in (_encode_spelling, _encode_sound)
         )
         similarities = (spelling + sound) / 2
@@ -92,6 +94,8 @@ class KnownNames:
 
 
 def _list_spans(transcript: Transcript, start: int) -> Iterator[Span]:
+    if transcript.has_word_tag(start, Tag.NAME_BEFORE, Tag.DETERMINER):
+        return
     for end in range(start + 1, start + MAX_NAME_WORD_COUNT):
         if not transcript.has_word_tag(end - 1, Tag.DETERMINER):
             yield Span(start, end)

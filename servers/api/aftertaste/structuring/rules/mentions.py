@@ -17,6 +17,7 @@ from aftertaste.structuring.rules.transcript import Transcript
 
 MAX_RUN_LENGTH = 7
 INGREDIENT_TAGS = (Tag.FOOD, Tag.FLAVORING)
+SAUCE_WORDS = frozenset({"sauce", "oil", "broth", "gravy"})
 TOPIC_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.NOT_RESTAURANT, *TIME_TAGS)
 
 
@@ -39,7 +40,7 @@ def merge_mentions(transcript: Transcript, phrases: list[Phrase]) -> list[Phrase
     runs: list[Run] = []
     for phrase in phrases:
         role = _get_role(phrase)
-        if runs and _joins_ingredients(runs[-1], phrase):
+        if runs and (_joins_ingredients(runs[-1], phrase) or _joins_sauce(runs[-1], phrase)):
             runs[-1].append((phrase, Role.MODIFIER))
         elif runs and _continues_run(transcript, runs[-1], phrase, role):
             runs[-1].append((phrase, role))
@@ -67,6 +68,13 @@ def _get_role(phrase: Phrase) -> Role:
         return Role.MODIFIER
     if phrase.has_tag(Tag.FLAVORING, Tag.COMPONENT):
         return Role.PART
+    if phrase.has_tag(Tag.FOOD_MODIFIER) and phrase.find_next().has_tag(Tag.COPULA):
+        # The modifier stands for the dish: "the Hawaiian was", "the veggie supreme was".
+        is_name = follows_determiner or previous.has_tag(*FOOD_WORD_TAGS)
+        return Role.UNKNOWN if is_name else Role.NONE
+    is_verb = phrase.has_tag(Tag.VERB) and not follows_determiner
+    if is_verb and not phrase.find_next().has_tag(Tag.COPULA):
+        return Role.NONE
     if phrase.has_tag(*TOPIC_TAGS):
         return Role.TOPIC
     if phrase.has_tag(Tag.UNKNOWN):
@@ -87,9 +95,14 @@ def _continues_run(transcript: Transcript, run: Run, phrase: Phrase, role: Role)
         return False
     if role in (Role.TOPIC, Role.NOUN):
         is_compound = phrase.has_tag(Tag.GENERIC_VENUE, Tag.SERVING, Tag.WHOLE_MEAL)
-        return last_role is not Role.HEAD or (is_compound and not is_plural(last.key))
+        return last_role in (Role.MODIFIER, Role.NOUN) or (is_compound and not is_plural(last.key))
     heads = [member for member, member_role in run if member_role is Role.HEAD]
-    if not heads or role is Role.UNKNOWN or phrase.has_tag(Tag.NAME_CONNECTOR):
+    if (
+        not heads
+        or role is Role.UNKNOWN
+        or phrase.key in SAUCE_WORDS
+        or phrase.has_tag(Tag.NAME_CONNECTOR)
+    ):
         return True
     return last_role is Role.MODIFIER or not _starts_next_dish(transcript, heads[-1], phrase)
 
@@ -125,6 +138,17 @@ def _joins_ingredients(run: Run, phrase: Phrase) -> bool:
     return second.has_tag(*INGREDIENT_TAGS) and not has_two_subjects
 
 
+def _joins_sauce(run: Run, phrase: Phrase) -> bool:
+    """Tell whether `phrase` is the "in" of "beef in black bean sauce"."""
+    if phrase.key != "in" or phrase.boundary or run[-1][1] is not Role.HEAD:
+        return False
+    first = phrase.find_next()
+    return (
+        first.has_tag(*FOOD_WORD_TAGS)
+        and first.find_next(*FOOD_HEAD_TAGS, Tag.FLAVORING).key in SAUCE_WORDS
+    )
+
+
 def _merge_run(run: Run) -> Phrase:
     first, first_role = run[0]
     if first_role is Role.NONE:
@@ -141,19 +165,23 @@ def _merge_run(run: Run) -> Phrase:
 
 def _remove_trailing_words(run: Run) -> Run:
     """Reduce "lobster special" to "lobster" and "pizza crust" to "pizza"."""
-    if len(run) == 1:
+    if len(run) == 1 or _has_sauce(run):
         return run
     (previous, previous_role), (last, last_role) = run[-2:]
     is_part_of_dish = last.has_tag(Tag.COMPONENT) and previous.has_tag(Tag.DISH)
-    is_serving = last.has_tag(Tag.SERVING) and previous_role is not Role.MODIFIER
+    is_serving = last.has_tag(Tag.SERVING) and previous_role in (Role.HEAD, Role.UNKNOWN)
     return run[:-1] if is_part_of_dish or is_serving or last_role is Role.MODIFIER else run
 
 
 def _classify_run(run: Run) -> frozenset[Tag]:
     last, last_role = run[-1]
     roles = {role for _, role in run}
+    if _has_sauce(run) or (last.has_tag(Tag.SERVING) and run[0][0].has_tag(Tag.FLAVORING)):
+        return frozenset({Tag.DISH_MENTION})
     if last_role in (Role.TOPIC, Role.NOUN):
-        return frozenset({Tag.TOPIC_MENTION}) | (last.tags & {Tag.WHOLE_MEAL, Tag.TOPIC, Tag.ASPECT})
+        return frozenset({Tag.TOPIC_MENTION}) | (
+            last.tags & {Tag.WHOLE_MEAL, Tag.TOPIC, Tag.ASPECT}
+        )
     if last_role is Role.PART and last.has_tag(Tag.COMPONENT):
         return frozenset({Tag.COMPONENT_MENTION})
     if Role.HEAD in roles:
@@ -161,3 +189,7 @@ def _classify_run(run: Run) -> frozenset[Tag]:
     if Role.UNKNOWN not in roles:
         return frozenset({Tag.COMPONENT_MENTION})
     return frozenset({Tag.DISH_MENTION, Tag.UNLISTED})
+
+
+def _has_sauce(run: Run) -> bool:
+    return any(phrase.key == "in" for phrase, _ in run)

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 
+from aftertaste.structuring.rules.lexicon import is_plural
 from aftertaste.structuring.rules.tags import (
     FOOD_HEAD_TAGS,
     FOOD_WORD_TAGS,
@@ -40,7 +41,13 @@ def find_name_starts(transcript: Transcript, rating_spans: list[Span]) -> list[i
     for tag in (Tag.NAME_BEFORE, Tag.WEAK_NAME_BEFORE):
         starts.update(span.end for span in transcript.get_spans(tag))
     starts.update(index for index, token in enumerate(transcript.tokens) if token.boundary)
-    starts.add(_skip_opening_words(transcript))
+    starts.update(index for index, token in enumerate(transcript.tokens) if token.is_possessive)
+    starts.update(
+        _find_venue_start(transcript, span.start) for span in transcript.get_spans(Tag.VENUE)
+    )
+    starts.update(span.start for span in transcript.get_spans(Tag.NAME_PREFIX))
+    opening_end = _skip_opening_words(transcript)
+    starts = {opening_end, *(start for start in starts if start > opening_end)}
     starts = {start + (transcript.get_token(start).key == "the") for start in starts}
     return sorted(start for start in starts if start < len(transcript.tokens))
 
@@ -64,6 +71,15 @@ def find_uncased_spans(
             yield Span(start, end)
 
 
+def _find_venue_start(transcript: Transcript, venue_index: int) -> int:
+    """Return the start of the name that ends in a word such as "kitchen"."""
+    start = venue_index - 1
+    has_longer_name = not transcript.get_token(start).boundary and transcript.has_word_tag(
+        start - 1, Tag.UNKNOWN, Tag.FLAVORING, Tag.FOOD_MODIFIER
+    )
+    return start - has_longer_name
+
+
 def _skip_opening_words(transcript: Transcript) -> int:
     index = 0
     opening_tags = (Tag.ADVERB, Tag.NEUTRAL, Tag.CORRECTION, *TIME_TAGS)
@@ -75,7 +91,8 @@ def _skip_opening_words(transcript: Transcript) -> int:
 def _is_capitalized(transcript: Transcript, index: int) -> bool:
     token = transcript.get_token(index)
     is_pronoun = token.text[:1] == "I" and not token.text[1:2].isalpha()
-    return token.text[:1].isupper() and not is_pronoun
+    is_contraction_tail = token.end_offset == transcript.get_token(index - 1).end_offset
+    return token.text[:1].isupper() and not is_pronoun and not is_contraction_tail
 
 
 def _is_link_word(transcript: Transcript, index: int) -> bool:
@@ -131,22 +148,48 @@ def _continues_uncased_name(transcript: Transcript, start: int, index: int) -> b
         return False
     if _is_link_word(transcript, index):
         if word_count == 0:
-            return transcript.has_word_tag(index, Tag.NAME_PREFIX)
+            is_foreign = transcript.has_word_tag(index, Tag.NAME_CONNECTOR)
+            return (
+                is_foreign and transcript.is_followed_by(index + 1, Tag.UNKNOWN, Tag.GIVEN_NAME)
+            ) or transcript.has_word_tag(index, Tag.NAME_PREFIX)
         return _links_name_parts(transcript, start, index)
     if transcript.has_word_tag(index, *FUNCTION_WORD_TAGS, *TIME_TAGS, Tag.CORRECTION):
-        return transcript.is_followed_by(index + 1, Tag.VENUE) and transcript.has_word_tag(
-            index, Tag.TIME
+        is_time_word = transcript.has_word_tag(index, Tag.TIME)
+        is_plural_ending = word_count == 1 and is_plural(token.key)  # "tandoori nights"
+        return is_time_word and (
+            is_plural_ending or transcript.is_followed_by(index + 1, Tag.VENUE)
         )
+    if word_count > 0 and transcript.is_followed_by(index + 1, Tag.VENUE):
+        return True
     if word_count == 0:
         is_verb = transcript.has_word_tag(index, Tag.VERB, *OPINION_VERB_TAGS)
-        return not is_verb or transcript.has_word_tag(index, *FOOD_WORD_TAGS, Tag.NOUN)
+        is_participle = token.key.endswith("ing") and transcript.is_followed_by(
+            index + 1, Tag.NOUN, Tag.FOOD
+        )
+        return (
+            not is_verb
+            or is_participle
+            or transcript.has_word_tag(index, *FOOD_WORD_TAGS, Tag.NOUN)
+        )
+    if _is_link_word(transcript, index - 1):
+        return True
     if transcript.has_word_tag(index, Tag.VERB, Tag.TAKEAWAY, *OPINION_TAGS):
         is_noun = transcript.has_word_tag(index, Tag.NOUN, *FOOD_HEAD_TAGS)
         return is_noun and word_count == 1
-    if word_count > 1 and transcript.has_word_tag(index, Tag.TOPIC, Tag.WHOLE_MEAL, Tag.NUMBER):
+    if transcript.has_word_tag(index, Tag.NUMBER):
+        return not transcript.is_followed_by(
+            index + 1, Tag.NUMBER, Tag.TOPIC, Tag.PERSON, *TIME_TAGS, *FOOD_WORD_TAGS
+        )
+    is_complete = (
+        word_count > 1
+        or transcript.tokens[start].is_possessive
+        or transcript.has_word_tag(start, Tag.UNKNOWN)
+    )
+    if is_complete and transcript.has_word_tag(index, Tag.ASPECT, Tag.WHOLE_MEAL):
         return False
-    is_complete = word_count > 1 or transcript.tokens[start].is_possessive
-    return not (is_complete and _starts_food_clause(transcript, index))
+    if word_count > 1 and transcript.has_word_tag(index, Tag.TOPIC):
+        return False
+    return not (is_complete and _starts_clause(transcript, index))
 
 
 def _links_name_parts(transcript: Transcript, start: int, index: int) -> bool:
@@ -161,10 +204,13 @@ def _links_name_parts(transcript: Transcript, start: int, index: int) -> bool:
     )
 
 
-def _starts_food_clause(transcript: Transcript, start: int) -> bool:
+def _starts_clause(transcript: Transcript, start: int) -> bool:
+    """Tell whether a dish or a topic with its predicate begins at `start`."""
     end = start
     while end - start < MAX_UNCASED_WORD_COUNT and (
-        food_end := transcript.find_end(end, *FOOD_WORD_TAGS)
+        noun_end := transcript.find_end(end, *FOOD_WORD_TAGS)
     ):
-        end = food_end
-    return end > start and transcript.is_followed_by(end, Tag.COPULA, Tag.ADVERB, *OPINION_TAGS)
+        end = noun_end
+    predicate_tags = (Tag.COPULA, Tag.AUXILIARY, Tag.VERB, *OPINION_TAGS)
+    is_whole_dish = (transcript.find_end(start, Tag.DISH) or start) - start > 1
+    return is_whole_dish or (end > start and transcript.is_followed_by(end, *predicate_tags))

@@ -24,9 +24,16 @@ def find_forward_target(opinion: Phrase, is_focus_waiting: bool) -> Phrase:
 
     `is_focus_waiting` is true when the dish before `opinion` has no opinion yet.
     """
-    if opinion.has_tag(*OPINION_VERB_TAGS) or opinion.has_tag(Tag.VERB, Tag.AUXILIARY, Tag.IMPERATIVE) and not opinion.has_tag(*OPINION_TAGS):
+    if opinion.has_tag(*OPINION_VERB_TAGS) or (
+        opinion.has_tag(Tag.VERB, Tag.AUXILIARY, Tag.IMPERATIVE)
+        and not opinion.has_tag(*OPINION_TAGS)
+    ):
         target = _find_object(opinion)
         if target is not NO_PHRASE or not opinion.has_tag(*OPINION_ADJECTIVE_TAGS):
+            return target
+    if opinion.find_next().key in ("about", "with", "for", "to") and not is_focus_waiting:
+        target = _find_object(opinion.find_next())
+        if target.has_tag(Tag.DISH_MENTION) and find_subject(opinion) is NO_PHRASE:
             return target
     target = _find_inverted_subject(opinion)
     return target if target is not NO_PHRASE else _find_modified_noun(opinion, is_focus_waiting)
@@ -37,7 +44,9 @@ def takes_focus(mention: Phrase) -> bool:
     governor = find_governor(mention)
     if governor.has_tag(Tag.PREPOSITION):
         # "The pizza at this place was great" is about the pizza.
-        is_attached = governor.find_previous(Tag.VERB, Tag.SUBJECT_PRONOUN, Tag.AUXILIARY).has_tag(*MENTION_TAGS)
+        is_attached = governor.find_previous(Tag.VERB, Tag.SUBJECT_PRONOUN, Tag.AUXILIARY).has_tag(
+            *MENTION_TAGS, Tag.OTHER_PRONOUN
+        )
         return not is_attached and find_copula(mention) is not NO_PHRASE
     if is_subject(mention):
         return True
@@ -66,8 +75,16 @@ def _find_inverted_subject(adjective: Phrase) -> Phrase:
     if find_subject(adjective) is not NO_PHRASE:
         return NO_PHRASE
     copula = adjective.find_next(
-        Tag.TOPIC_MENTION, Tag.COMPONENT_MENTION, Tag.PREPOSITION, Tag.DETERMINER, Tag.ADVERB,
-        Tag.OTHER_PRONOUN, Tag.NUMBER, Tag.SUBJECT_PRONOUN, Tag.AUXILIARY, across=Boundary.COMMA,
+        Tag.TOPIC_MENTION,
+        Tag.COMPONENT_MENTION,
+        Tag.PREPOSITION,
+        Tag.DETERMINER,
+        Tag.ADVERB,
+        Tag.OTHER_PRONOUN,
+        Tag.NUMBER,
+        Tag.SUBJECT_PRONOUN,
+        Tag.AUXILIARY,
+        across=Boundary.COMMA,
     )
     target = copula.find_next(*LEAD_TAGS, Tag.ADVERB)
     if copula.has_tag(Tag.COPULA) and target.has_tag(Tag.DISH_MENTION) and not is_subject(target):
@@ -80,10 +97,15 @@ def _find_modified_noun(adjective: Phrase, is_focus_waiting: bool) -> Phrase:
     target = adjective.find_next(*OPINION_ADJECTIVE_TAGS, Tag.ADJECTIVE, Tag.REMARK)
     if not target.has_tag(*MENTION_TAGS):
         return NO_PHRASE
+    is_idiom = adjective.end - adjective.start > 2
+    if is_idiom and is_focus_waiting:
+        return NO_PHRASE
     subject = find_subject(adjective)
     previous = adjective.find_previous(*DEGREE_TAGS, *OPINION_ADJECTIVE_TAGS, Tag.NEGATION)
     if subject.has_tag(*MENTION_TAGS):
-        is_about_restaurant = not subject.has_tag(Tag.DISH_MENTION) and previous.has_tag(Tag.DETERMINER)
+        is_about_restaurant = not subject.has_tag(Tag.DISH_MENTION) and previous.has_tag(
+            Tag.DETERMINER
+        )
         return target if is_about_restaurant else NO_PHRASE
     if previous.has_tag(Tag.DETERMINER):
         return target

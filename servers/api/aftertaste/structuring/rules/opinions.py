@@ -36,9 +36,16 @@ MEANING_BY_TAG = {
     Tag.BAD_QUALITY: Meaning("disliked", "liked", 1.6),
     Tag.GOOD_QUALITY: Meaning("liked", "disliked", 1.2),
 }
+OPPOSITE_VERDICTS: dict[Verdict, Verdict] = {
+    "liked": "disliked",
+    "disliked": "liked",
+    "neutral": "liked",
+}
+FAULT_PREFIXES = ("over", "under")
 HEDGED_FACTOR = 0.5
 NEGATED_FACTOR = 0.8
-MAX_NEGATION_DISTANCE = 7
+FAINT_PRAISE_WEIGHT = 3.0
+MAX_NEGATION_DISTANCE = 10
 MAX_HYPOTHETICAL_DISTANCE = 4
 
 
@@ -61,6 +68,11 @@ def read_opinion(transcript: Transcript, phrase: Phrase) -> Opinion | None:
     meaning = MEANING_BY_TAG[tag]
     negation = _find_negation(phrase)
     is_negated = negation is not NO_PHRASE or _is_negated_belief(transcript, phrase)
+    if is_negated and _is_emphatic_negation(transcript, phrase):
+        is_negated = False
+    is_indifferent = tag is Tag.DISLIKED_VERB and negation is not NO_PHRASE  # "did not hate it"
+    if is_indifferent or (meaning.verdict == "liked" and _is_faint_praise(negation)):
+        return Opinion(phrase, negation.start, "neutral", FAINT_PRAISE_WEIGHT)
     previous = phrase.find_previous()
     is_hedged = phrase.find_previous(Tag.ADVERB).has_tag(Tag.HEDGE)
 
@@ -81,20 +93,29 @@ def read_opinion(transcript: Transcript, phrase: Phrase) -> Opinion | None:
 
 
 def _find_opinion_tag(transcript: Transcript, phrase: Phrase) -> Tag | None:
-    if _is_excess(phrase):
+    if _is_excess(phrase) or _is_bad_predicate(phrase) or _is_unlisted_fault(phrase):
         return Tag.BAD_QUALITY
+    if answer_tag := _read_answer(phrase):
+        return answer_tag
     if _is_advice(transcript, phrase):
         return Tag.REORDER
     if not phrase.has_tag(*OPINION_TAGS):
         return None
-    # A word such as "nope" or "whatever" is an opinion only as the last word of a clause.
-    if phrase.has_tag(*FUNCTION_WORD_TAGS) and phrase.find_next() is not NO_PHRASE:
+    # A word such as "nope" or "whatever" is an opinion only as a predicate or a last word.
+    is_predicate = phrase.find_previous(*DEGREE_TAGS).has_tag(Tag.COPULA)
+    if (
+        phrase.has_tag(*FUNCTION_WORD_TAGS)
+        and not is_predicate
+        and phrase.find_next() is not NO_PHRASE
+    ):
         return None
     return next(tag for tag in MEANING_BY_TAG if tag in phrase.tags)
 
 
 def _is_excess(phrase: Phrase) -> bool:
-    """Recognize "too sweet" and "too much", and not "good too" or "too full"."""
+    """Recognize "too sweet", "too much" and "not hot enough", and not "good too" or "too full"."""
+    if phrase.key == "enough":
+        return phrase.find_previous().find_previous(*DEGREE_TAGS).key == "not"
     too = phrase.find_previous()
     if too.key not in ("too", "overly", "excessively"):
         return False
@@ -108,6 +129,60 @@ def _is_excess(phrase: Phrase) -> bool:
         and phrase.key not in ("full", "stuffed")
         and not too.find_previous().has_tag(*OPINION_TAGS)
     )
+
+
+def _is_bad_predicate(phrase: Phrase) -> bool:
+    """Recognize "the fish was off" and "it tasted like soap"."""
+    copula = phrase.find_previous(*DEGREE_TAGS)
+    if phrase.key == "like":
+        complement = phrase.find_next(Tag.DETERMINER, *DEGREE_TAGS, across=Boundary.COMMA)
+        is_praise = complement.has_tag(Tag.PERSON, *OPINION_TAGS)
+        is_filler = (
+            complement.has_tag(Tag.NUMBER, Tag.RATING) or complement.boundary > Boundary.NONE
+        )
+        return copula.key in ("tasted", "smelled", "was", "were") and not (is_praise or is_filler)
+    return (
+        phrase.has_tag(Tag.BAD_PREDICATE)
+        and copula.has_tag(Tag.COPULA)
+        and not phrase.find_next(Tag.AND).has_tag(Tag.LIKED, Tag.SUPERLATIVE, Tag.GOOD_QUALITY)
+    )
+
+
+def _is_unlisted_fault(phrase: Phrase) -> bool:
+    """Recognize a complaint by its form: "a bit sweet", "was yeasty", "was underproved"."""
+    if phrase.has_tag(*OPINION_TAGS, *FUNCTION_WORD_TAGS, *MENTION_TAGS, Tag.REMARK):
+        return False
+    if phrase.find_previous().has_tag(Tag.HEDGE):
+        return phrase.has_tag(Tag.ADJECTIVE, Tag.FOOD_MODIFIER, Tag.UNKNOWN)
+    has_fault_affix = (
+        phrase.key.startswith(FAULT_PREFIXES)
+        or phrase.key.endswith("less")
+        or (phrase.has_tag(Tag.UNKNOWN) and phrase.key.endswith("y"))
+    )
+    return has_fault_affix and phrase.find_previous(*DEGREE_TAGS).has_tag(Tag.COPULA)
+
+
+def _read_answer(phrase: Phrase) -> Tag | None:
+    """Recognize the verdicts in "Dumplings, yes. Noodles, no."."""
+    follows_dish = phrase.find_previous(across=Boundary.COMMA).has_tag(Tag.DISH_MENTION)
+    if follows_dish and phrase.find_next(across=Boundary.COMMA) is NO_PHRASE:
+        return {"yes": Tag.LIKED, "no": Tag.DISLIKED}.get(phrase.key)
+    return None
+
+
+def _is_faint_praise(negation: Phrase) -> bool:
+    """Recognize the second half of "good, but not great"."""
+    previous = negation.find_previous(Tag.CONTRAST, Tag.ADVERB, across=Boundary.COMMA)
+    return previous.has_tag(Tag.LIKED, Tag.NEUTRAL)
+
+
+def _is_emphatic_negation(transcript: Transcript, phrase: Phrase) -> bool:
+    """Recognize "can not recommend the soup enough" and "never had tastier soup"."""
+    if phrase.key == "enough":
+        return True
+    if phrase.key == "recommend":
+        return "enough" in transcript.get_keys(phrase.end, phrase.end + MAX_NEGATION_DISTANCE)
+    return phrase.find_previous(Tag.DETERMINER).key in ("had", "tasted", "eaten")
 
 
 def _is_advice(transcript: Transcript, phrase: Phrase) -> bool:
@@ -165,6 +240,6 @@ def _has_cue_in_clause(
         phrase = phrase.find_previous(across=Boundary.NONE)
         if phrase is NO_PHRASE or phrase.has_tag(*OPINION_TAGS, Tag.CONTRAST, *stop_tags):
             break
-        if transcript.find_start(phrase.end, cue) is not None:
+        if transcript.has_phrase_between(phrase.start, phrase.end, cue):
             return True
     return False

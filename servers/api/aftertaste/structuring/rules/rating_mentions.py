@@ -4,12 +4,29 @@ import math
 import re
 from dataclasses import dataclass
 
-from aftertaste.structuring.rules.tags import FUNCTION_WORD_TAGS, OPINION_VERB_TAGS, Tag
+from aftertaste.structuring.rules.tags import (
+    FUNCTION_WORD_TAGS,
+    OPINION_ADJECTIVE_TAGS,
+    OPINION_VERB_TAGS,
+    Tag,
+)
 from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Span, Transcript
 
 MAX_RATING = 5
-NUMBER_WORDS = ("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten")
+NUMBER_WORDS = (
+    "zero",
+    "one",
+    "two",
+    "three",
+    "four",
+    "five",
+    "six",
+    "seven",
+    "eight",
+    "nine",
+    "ten",
+)
 DECIMAL_PATTERN = re.compile(r"[0-9]\.[0-9]")
 NUMBER_BY_MISHEARD_TAG = {
     Tag.MISHEARD_ONE: 1,
@@ -38,13 +55,6 @@ def find_rating_mentions(transcript: Transcript) -> list[RatingMention]:
         if mention := _read_rating(transcript, start, previous):
             mentions.append(mention)
     return mentions
-
-
-def is_disclaimed(transcript: Transcript, mention: RatingMention) -> bool:
-    """Tell whether the rating is denied or belongs to another visit, person or scale."""
-    return transcript.is_preceded_by(
-        mention.span.start, Tag.NOT_RATING_BEFORE
-    ) or transcript.is_followed_by(mention.span.end, Tag.NOT_RATING_AFTER)
 
 
 def _read_rating(
@@ -111,12 +121,15 @@ def _is_bare_rating(transcript: Transcript, span: Span, previous: RatingMention 
     boundary = transcript.get_token(span.start).boundary
     if boundary == next_token.boundary == Boundary.SENTENCE:
         return True
+    if span.end == len(transcript.tokens) and transcript.is_preceded_by(
+        span.start, *OPINION_ADJECTIVE_TAGS
+    ):
+        return transcript.tokens[span.start].key != "one"
     if boundary < Boundary.SENTENCE and (
         transcript.find_start(span.start, Tag.RATING_BEFORE) is not None
     ):
         return True
-    return (
-        previous is not None
-        and span.start - previous.span.end <= MAX_CORRECTION_DISTANCE
-        and transcript.find_start(span.start, Tag.CORRECTION) is not None
-    )
+    if previous is None or span.start - previous.span.end > MAX_CORRECTION_DISTANCE:
+        return False
+    is_parallel = transcript.get_keys(span.end, span.end + 2) == ["for", "the"]
+    return is_parallel or transcript.find_start(span.start, Tag.CORRECTION) is not None

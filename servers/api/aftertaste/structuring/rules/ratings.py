@@ -2,9 +2,9 @@
 
 from aftertaste.structuring.rules.dishes import Dish, find_listed_before
 from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.rating_mentions import RatingMention, is_disclaimed
+from aftertaste.structuring.rules.rating_mentions import RatingMention
 from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, find_copula, find_governor
-from aftertaste.structuring.rules.tags import DEGREE_TAGS, Tag
+from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_TAGS, Tag
 from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Transcript
 
@@ -26,10 +26,12 @@ def assign_ratings(
     for phrase in phrases:
         if phrase in dishes:
             last_dish = phrase
+        elif phrase.has_tag(Tag.ASPECT, Tag.WHOLE_MEAL, Tag.RESTAURANT):
+            last_dish = NO_PHRASE
         if not phrase.has_tag(Tag.RATING):
             continue
         mention = mentions_by_start[phrase.start]
-        if is_disclaimed(transcript, mention):
+        if _is_disclaimed(transcript, phrase):
             continue
         owner = _find_owner(phrase)
         if owner is NO_PHRASE and _corrects(transcript, last_rating, phrase, last_dish):
@@ -39,7 +41,7 @@ def assign_ratings(
         if owner in dishes and not _is_marked_overall(transcript, phrase, owner):
             _rate_dishes(owner, mention.value, dishes)
         elif not owner.has_tag(Tag.ASPECT):
-            candidates.append((phrase, _get_nearby_dish(transcript, last_dish, phrase)))
+            candidates.append((phrase, _get_nearby_dish(transcript, last_dish, phrase, dishes)))
         last_rating, last_owner = phrase, owner
     if not candidates:
         return None
@@ -58,6 +60,15 @@ def assign_ratings(
     return mentions_by_start[visit_rating.start].value
 
 
+def _is_disclaimed(transcript: Transcript, rating: Phrase) -> bool:
+    """Tell whether the rating is denied or belongs to another visit, person or scale."""
+    previous = rating.find_previous()
+    start = previous.start if previous.has_tag(Tag.RESTAURANT) else rating.start
+    return transcript.is_preceded_by(start, Tag.NOT_RATING_BEFORE) or transcript.is_followed_by(
+        rating.end, Tag.NOT_RATING_AFTER
+    )
+
+
 def _find_owner(rating: Phrase) -> Phrase:
     """Find the mention in "five stars for the tofu", "the tofu gets five" or "give the tofu five"."""
     preposition = rating.find_next()
@@ -66,14 +77,33 @@ def _find_owner(rating: Phrase) -> Phrase:
         is_aside = owner.has_tag(Tag.TOPIC_MENTION) and not owner.has_tag(Tag.ASPECT)
         if owner.has_tag(*MENTION_TAGS) and not is_aside:
             return owner
-    skipped_tags = (*DEGREE_TAGS, *LEAD_TAGS, Tag.LIKED, Tag.COLLECTIVE)
-    link = rating.find_previous(*skipped_tags)
+    # The adjective in "is a solid five" is part of the rating, unlike that in "is good five stars".
+    adjective = rating.find_previous()
+    lead = (
+        adjective
+        if adjective.has_tag(Tag.RATING_BEFORE) and adjective.find_previous().key in ("a", "an")
+        else rating
+    )
+    link = lead.find_previous(*DEGREE_TAGS, Tag.DETERMINER, Tag.COLLECTIVE)
     if link.has_tag(Tag.DISH_MENTION) and find_governor(link).key in ("give", "gave", "rate"):
+        return link
+    if link.has_tag(Tag.ASPECT) and not find_governor(link).has_tag(
+        *OPINION_TAGS, Tag.REMARK, Tag.PREPOSITION
+    ):
         return link
     if not link.has_tag(Tag.RATING_LINK, Tag.RATING_BEFORE):
         return NO_PHRASE
-    owner = link.find_previous(*DEGREE_TAGS, Tag.AUXILIARY, Tag.COLLECTIVE, Tag.SUBJECT_PRONOUN, Tag.OTHER_PRONOUN, across=Boundary.COMMA)
-    is_object = find_governor(owner).has_tag(Tag.VERB, Tag.AUXILIARY, Tag.AVOID, Tag.LIKED_VERB, Tag.DISLIKED_VERB)
+    owner = link.find_previous(
+        *DEGREE_TAGS,
+        Tag.AUXILIARY,
+        Tag.COLLECTIVE,
+        Tag.SUBJECT_PRONOUN,
+        Tag.OTHER_PRONOUN,
+        across=Boundary.COMMA,
+    )
+    is_object = find_governor(owner).has_tag(
+        Tag.VERB, Tag.AUXILIARY, Tag.AVOID, Tag.LIKED_VERB, Tag.DISLIKED_VERB
+    )
     is_own_subject = owner.find_next() is link or find_copula(owner) is link
     if owner.has_tag(Tag.DISH_MENTION) and (is_own_subject or not is_object):
         return owner
@@ -96,13 +126,17 @@ def _is_marked_overall(transcript: Transcript, rating: Phrase, dish: Phrase) -> 
     )
 
 
-def _get_nearby_dish(transcript: Transcript, dish: Phrase, rating: Phrase) -> Phrase:
+def _get_nearby_dish(
+    transcript: Transcript, mention: Phrase, rating: Phrase, dishes: dict[Phrase, Dish]
+) -> Phrase:
+    """Return `mention` if `rating` could be its own, as in "Dumplings, five stars"."""
     is_nearby = (
-        dish is not NO_PHRASE
-        and rating.start - dish.end <= MAX_DISH_DISTANCE
-        and transcript.get_boundary_between(dish.end, rating.start) < Boundary.SENTENCE
+        mention in dishes
+        and rating.start - mention.end <= MAX_DISH_DISTANCE
+        and transcript.get_boundary_between(mention.end, rating.start) < Boundary.SENTENCE
+        and (rating.boundary == Boundary.COMMA or not dishes[mention].opinions)
     )
-    return dish if is_nearby else NO_PHRASE
+    return mention if is_nearby else NO_PHRASE
 
 
 def _rate_dishes(mention: Phrase, rating: int, dishes: dict[Phrase, Dish]) -> None:

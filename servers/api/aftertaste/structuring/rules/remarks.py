@@ -80,7 +80,9 @@ def _split_clauses(sentence: list[Phrase]) -> list[Clause]:
 
 def _starts_clause(phrase: Phrase) -> bool:
     previous = phrase.find_previous()
-    if previous is NO_PHRASE or previous.has_tag(Tag.RATING) and not phrase.has_tag(Tag.PREPOSITION):
+    if previous is NO_PHRASE or (
+        previous.has_tag(Tag.RATING) and not phrase.has_tag(Tag.PREPOSITION)
+    ):
         return True
     if previous.has_tag(*CONJUNCTION_TAGS, *LEAD_TAGS, Tag.SUBORDINATOR, Tag.PREPOSITION):
         return False
@@ -88,13 +90,17 @@ def _starts_clause(phrase: Phrase) -> bool:
         return not previous.has_tag(Tag.AUXILIARY, Tag.VERB, Tag.COPULA, Tag.SUBJECT_PRONOUN)
     if phrase.has_tag(Tag.AND, Tag.DETERMINER):
         phrase = phrase.find_next(*LEAD_TAGS)
-    if phrase.has_tag(Tag.SUBJECT_PRONOUN) or (phrase.has_tag(*MENTION_TAGS) and is_subject(phrase)):
+    if phrase.has_tag(Tag.SUBJECT_PRONOUN) or (
+        phrase.has_tag(*MENTION_TAGS) and is_subject(phrase)
+    ):
         return not find_governor(phrase).has_tag(Tag.PREPOSITION)
     return False
 
 
 def _trim_conjunctions(remark: Clause) -> Clause:
-    indexes = [index for index, phrase in enumerate(remark) if not phrase.has_tag(*CONJUNCTION_TAGS)]
+    indexes = [
+        index for index, phrase in enumerate(remark) if not phrase.has_tag(*CONJUNCTION_TAGS)
+    ]
     return remark[indexes[0] : indexes[-1] + 1] if indexes else []
 
 
@@ -102,8 +108,12 @@ def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: b
     if len(remark) < 2:
         return False
     start, end = remark[0].start, remark[-1].end
-    has_mention = any(phrase.has_tag(Tag.TOPIC, Tag.WHOLE_MEAL, Tag.DISH_MENTION) for phrase in remark)
-    has_predicate = any(phrase.has_tag(Tag.COPULA, Tag.VERB, *OPINION_ADJECTIVE_TAGS) for phrase in remark)
+    has_mention = any(
+        phrase.has_tag(Tag.TOPIC, Tag.WHOLE_MEAL, Tag.DISH_MENTION) for phrase in remark
+    )
+    has_predicate = any(
+        phrase.has_tag(Tag.COPULA, Tag.VERB, *OPINION_ADJECTIVE_TAGS) for phrase in remark
+    )
     content_count = sum(not phrase.has_tag(*FUNCTION_WORD_TAGS) for phrase in remark)
     return (
         transcript.has_phrase_between(start, end, Tag.REMARK)

@@ -19,6 +19,7 @@ from aftertaste.structuring.rules.tags import (
     TIME_TAGS,
     Tag,
 )
+from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Span, Transcript
 from aftertaste.structuring.word_lists import read_sections
 
@@ -28,7 +29,7 @@ CAPITALIZED_SCORE = 2.0
 SCORE_LOSS_PER_SIMILARITY_POINT = 0.15
 # Capitals show that the writer knew the words, so only a slight misspelling is corrected.
 MIN_CAPITALIZED_SIMILARITY = 90.0
-OPENING_WORD_COUNT = 10
+OPENING_WORD_COUNT = 12
 MAX_CORRECTION_DISTANCE = 3
 VENUE_WORDS = set(read_sections("restaurant_cues.txt")[Tag.VENUE])
 COMMON_NOUN_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.PERSON, *TIME_TAGS)
@@ -97,9 +98,14 @@ def _propose_candidates(
     }
     starts = find_name_starts(transcript, rating_spans)
     fuzzy_starts = {*starts, *capitalized_by_index, *range(OPENING_WORD_COUNT)}
-    matches = [
-        *known_names.find_exact_matches(transcript),
-        *known_names.find_similar_matches(transcript, sorted(fuzzy_starts)),
+    matches = list(known_names.find_exact_matches(transcript))
+    matched_indexes = {
+        index for match in matches for index in range(match.span.start, match.span.end)
+    }
+    matches += [
+        match
+        for match in known_names.find_similar_matches(transcript, sorted(fuzzy_starts))
+        if matched_indexes.isdisjoint(range(match.span.start, match.span.end))
     ]
     for match in matches:
         if _agrees_with_capitals(transcript, match, capitalized_by_index.get(match.span.start)):
@@ -108,7 +114,8 @@ def _propose_candidates(
         if not _is_listed_phrase(transcript, span):
             yield NameCandidate(span, CAPITALIZED_SCORE + _score_form(transcript, span))
     for span in find_uncased_spans(transcript, starts, rating_spans):
-        if span.start not in capitalized_by_index and not _is_description(transcript, span):
+        is_capitalized = any(index in capitalized_by_index for index in range(span.start, span.end))
+        if not is_capitalized and not _is_description(transcript, span):
             yield NameCandidate(span, _score_form(transcript, span))
 
 
@@ -135,7 +142,11 @@ def _score_match(transcript: Transcript, match: NameMatch) -> float:
         or transcript.tokens[span.start].is_possessive
     )
     is_inexact_food = match.similarity < EXACT_SIMILARITY and _has_only_food(transcript, span)
-    if is_one_common_word or is_inexact_food or Tag.DISH in transcript.get_tags(span.start, span.end):
+    if (
+        is_one_common_word
+        or is_inexact_food
+        or Tag.DISH in transcript.get_tags(span.start, span.end)
+    ):
         return CAPITALIZED_SCORE
     loss = (EXACT_SIMILARITY - match.similarity) * SCORE_LOSS_PER_SIMILARITY_POINT
     return KNOWN_NAME_SCORE - loss
@@ -146,26 +157,28 @@ def _score_form(transcript: Transcript, span: Span) -> float:
     is_compound = len(indexes) > 1
     evidence = (
         (0.5, is_compound),
-        (1.5, is_compound and transcript.has_word_tag(span.end - 1, Tag.VENUE)),
+        (2.0, is_compound and transcript.has_word_tag(span.end - 1, Tag.VENUE)),
         (1.0, is_compound and transcript.has_word_tag(span.start, Tag.NAME_PREFIX)),
         (1.0, any(transcript.tokens[index].is_possessive for index in indexes)),
         (0.5, any(transcript.has_word_tag(index, Tag.UNKNOWN) for index in indexes)),
-        (-1.5, _has_only_food(transcript, span)),
-        (-1.0, transcript.has_word_tag(span.end - 1, Tag.DISH)),
+        (-1.0, _has_only_food(transcript, span)),
+        (-0.5, transcript.has_word_tag(span.end - 1, Tag.DISH)),
         (-1.5, not is_compound and transcript.has_word_tag(span.start, *PERSON_TAGS)),
     )
     return sum(score for score, is_present in evidence if is_present)
 
 
 def _score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -> float:
-    start = _include_article(transcript, span.start)
-    has_cue = transcript.is_preceded_by(start, Tag.NAME_BEFORE)
-    is_clause = bool(transcript.get_token(start).boundary)
+    start = transcript.include_article(span.start)
+    has_cue = _has_name_cue(transcript, start)
+    isolation = min(transcript.get_token(start).boundary, transcript.get_token(span.end).boundary)
     evidence = (
         (2.0, has_cue),
+        (1.0, has_cue and start == span.start),
         (1.0, not has_cue and transcript.is_preceded_by(start, Tag.WEAK_NAME_BEFORE)),
         (1.0, start < OPENING_WORD_COUNT),
-        (0.5, start == 0 or (is_clause and bool(transcript.get_token(span.end).boundary))),
+        (0.5, start == 0 or isolation > Boundary.NONE),
+        (1.5, isolation == Boundary.SENTENCE and not transcript.has_word_tag(start, *OPINION_TAGS)),
         (1.5, span.end in rating_starts or transcript.find_end(span.end, Tag.NAME_AFTER)),
         (-2.0, not has_cue and transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
         (-2.0, not has_cue and transcript.is_followed_by(span.end, *FOOD_HEAD_TAGS)),
@@ -174,13 +187,22 @@ def _score_context(transcript: Transcript, span: Span, rating_starts: set[int]) 
     return sum(score for score, is_present in evidence if is_present)
 
 
-def _include_article(transcript: Transcript, start: int) -> int:
-    return start - 1 if transcript.get_token(start - 1).key == "the" else start
+def _has_name_cue(transcript: Transcript, start: int) -> bool:
+    if transcript.get_token(start - 1).key == "to":  # "took Mum to"
+        if transcript.has_word_tag(start - 2, *PERSON_TAGS):
+            return True
+    is_same_sentence = transcript.get_token(start).boundary < Boundary.SENTENCE
+    return is_same_sentence and transcript.find_start(start, Tag.NAME_BEFORE) is not None
 
 
 def _is_other_restaurant(transcript: Transcript, span: Span) -> bool:
-    start = _include_article(transcript, span.start)
-    return transcript.is_preceded_by(start, Tag.OTHER_NAME_BEFORE) or transcript.is_followed_by(
+    start = transcript.include_article(span.start)
+    # The longer cue decides: "stopped by" names this restaurant, and "by" a neighbor.
+    cue_start = transcript.find_start(start, Tag.NAME_BEFORE, Tag.OTHER_NAME_BEFORE)
+    is_other_cue = cue_start is not None and Tag.OTHER_NAME_BEFORE in transcript.get_tags(
+        cue_start, start
+    )
+    return (is_other_cue and not transcript.get_token(start).boundary) or transcript.is_followed_by(
         span.end, Tag.OTHER_NAME_AFTER
     )
 
@@ -198,6 +220,10 @@ def _has_rival(candidate: NameCandidate, candidates: list[NameCandidate]) -> boo
 
 
 def _has_only_food(transcript: Transcript, span: Span) -> bool:
+    if transcript.has_word_tag(span.end - 1, Tag.VENUE) and not transcript.has_word_tag(
+        span.end - 1, Tag.DISH
+    ):
+        return False
     index: int | None = span.start
     while index is not None and index < span.end:
         index = transcript.find_end(index, *FOOD_WORD_TAGS)
@@ -227,12 +253,27 @@ def _is_description(transcript: Transcript, span: Span) -> bool:
         )
         is_name = transcript.has_word_tag(last, Tag.UNKNOWN, Tag.GIVEN_NAME)
         return not (is_noun or is_name or transcript.tokens[last].is_possessive)
+    if transcript.has_word_tag(
+        last, Tag.TOPIC, Tag.GENERIC_VENUE, Tag.WHOLE_MEAL
+    ) and transcript.has_word_tag(last - 1, *OPINION_TAGS, Tag.REMARK):
+        return True
     if transcript.has_word_tag(last, Tag.VENUE):
         return transcript.get_token(span.start - 1).key == "the" and all(
-            transcript.has_word_tag(index, Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER)
+            transcript.has_word_tag(
+                index, Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER
+            )
             for index in range(span.start, span.end)
         )
-    return transcript.has_word_tag(last, *COMMON_NOUN_TAGS, *FUNCTION_WORD_TAGS, Tag.ADJECTIVE)
+    if transcript.has_word_tag(last, *COMMON_NOUN_TAGS):
+        has_article = transcript.include_article(span.start) < span.start
+        if (
+            transcript.has_word_tag(span.start, Tag.NUMBER)
+            and transcript.get_token(span.start - 1).key == "at"
+        ):
+            return True
+        is_occasion = transcript.has_word_tag(span.start, Tag.TOPIC)
+        return has_article or (is_occasion and not _has_name_cue(transcript, span.start))
+    return transcript.has_word_tag(last, *FUNCTION_WORD_TAGS, Tag.ADJECTIVE)
 
 
 def _format_name(transcript: Transcript, span: Span) -> str:

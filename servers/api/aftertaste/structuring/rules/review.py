@@ -12,7 +12,7 @@ from aftertaste.structuring.rules.restaurant import find_restaurant
 from aftertaste.structuring.rules.tags import Tag
 from aftertaste.structuring.rules.transcript import Transcript
 from aftertaste.structuring.rules.verdicts import judge_dishes
-from aftertaste.structuring.rules.visit import find_for_whom, find_kind, find_mode
+from aftertaste.structuring.rules.visit import MODE_CUES, find_for_whom, find_kind, find_mode
 from aftertaste.structuring.rules.visit_date import find_visit_date
 from aftertaste.structuring.schemas import StructureRequest
 
@@ -38,10 +38,13 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
     rating = assign_ratings(transcript, phrases, rating_mentions, mentions.dishes)
     distinct_dishes = list(dict.fromkeys(mentions.dishes.values()))
     dishes = judge_dishes(distinct_dishes, attachment.meal_opinions, rating)
-    mode = find_mode(transcript)
+    mode = find_mode(transcript, name_spans)
 
+    has_meal_cue = any(transcript.get_spans(tag) for tag in MODE_CUES)
     has_opinion = bool(attachment.meal_opinions or attachment.topic_opinions)
-    is_about_restaurant = restaurant is not None and (restaurant.is_known or has_opinion or mode)
+    is_about_restaurant = restaurant is not None and (
+        restaurant.is_known or has_opinion or has_meal_cue
+    )
     if not (dishes or rating is not None or attachment.meal_opinions or is_about_restaurant):
         return {}
     used_phrases = {phrase for phrase in phrases if phrase.has_tag(Tag.RATING, Tag.RESTAURANT)}

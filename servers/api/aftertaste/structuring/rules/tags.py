@@ -45,6 +45,7 @@ class Tag(StrEnum):
     GOOD_QUALITY = auto()
     BAD_QUALITY = auto()
     FOOD_SPECIFIC = auto()
+    BAD_PREDICATE = auto()
     LIKED_VERB = auto()
     DISLIKED_VERB = auto()
     REORDER = auto()

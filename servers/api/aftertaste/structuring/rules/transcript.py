@@ -13,7 +13,7 @@ OUTSIDE_TOKEN = Token(key="", text="", start_offset=0, end_offset=0, boundary=Bo
 TAG_BY_SUFFIXES = {
     ("ly",): Tag.ADVERB,
     ("ed", "ing"): Tag.VERB,
-    ("ous", "ful", "less", "able", "ible", "ive", "iest"): Tag.ADJECTIVE,
+    ("ous", "ful", "less", "able", "ible", "ive", "ier", "est"): Tag.ADJECTIVE,
     ("tion", "tions", "sion", "ment", "ments", "ness", "ity", "ance", "ence", "ship"): Tag.NOUN,
 }
 MIN_SUFFIXED_WORD_LENGTH = 6
@@ -86,6 +86,10 @@ class Transcript:
         """Tell whether a phrase with one of `tags` ends after `start` and not after `end`."""
         indexes = range(start + 1, end + 1)
         return any(self.find_start(index, *tags) is not None for index in indexes)
+
+    def include_article(self, start: int) -> int:
+        """Return `start`, moved back over a preceding "the"."""
+        return start - 1 if self.get_token(start - 1).key == "the" else start
 
     def get_boundary_between(self, start: int, end: int) -> Boundary:
         """Return the strongest punctuation before any token from `start` through `end`."""

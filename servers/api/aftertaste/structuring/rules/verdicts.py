@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.dishes import Dish
-from aftertaste.structuring.rules.opinions import Opinion
-from aftertaste.structuring.rules.phrases import NO_PHRASE
+from aftertaste.structuring.rules.opinions import OPPOSITE_VERDICTS, Opinion
+from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.syntax import find_copula, find_governor
 from aftertaste.structuring.rules.tags import Tag
 
@@ -25,20 +25,36 @@ def judge_dishes(
     stated_verdicts = {
         dish: _convert_rating(dish.rating) or _count_votes(dish.opinions) for dish in dishes
     }
+    stated_words = {word for dish in dishes if stated_verdicts[dish] for word in dish.words}
     meal_verdict = _count_votes(meal_opinions)
     rating_verdict = _convert_rating(visit_rating)
-    has_stated_verdict = any(stated_verdicts.values())
 
-    judged_dishes = []
+    judged_dishes: list[JudgedDish] = []
     for dish, verdict in stated_verdicts.items():
-        if verdict is None and _is_described(dish) and (visit_rating or has_stated_verdict):
-            # The dish was described in words that the lexicon lacks.
-            verdict = rating_verdict or meal_verdict or "neutral"
+        if verdict is None and dish.words <= stated_words:
+            continue
+        if verdict is None and _is_described(dish) and (visit_rating or stated_words):
+            previous_verdict = judged_dishes[-1].verdict if judged_dishes else None
+            verdict = _guess_verdict(dish, previous_verdict, rating_verdict or meal_verdict)
         elif verdict is None and _is_ordered(dish):
-            verdict = meal_verdict or (None if has_stated_verdict else rating_verdict) or "neutral"
+            verdict = meal_verdict or (None if stated_words else rating_verdict) or "neutral"
         if verdict:
             judged_dishes.append(JudgedDish(dish, verdict))
     return judged_dishes
+
+
+def _guess_verdict(
+    dish: Dish, previous_verdict: Verdict | None, visit_verdict: Verdict | None
+) -> Verdict:
+    """Judge a dish that is described in words that the lexicon lacks."""
+    mention = dish.mentions[-1]
+    if find_copula(mention).find_next().has_tag(Tag.NEGATION):
+        return "disliked"
+    if previous_verdict and find_governor(mention).has_tag(Tag.CONTRAST):
+        return OPPOSITE_VERDICTS[previous_verdict]
+    if previous_verdict and find_governor(mention).has_tag(Tag.AND):
+        return previous_verdict
+    return visit_verdict or "neutral"
 
 
 def _count_votes(opinions: list[Opinion]) -> Verdict | None:
@@ -58,18 +74,25 @@ def _convert_rating(rating: int | None) -> Verdict | None:
 
 
 def _is_described(dish: Dish) -> bool:
+    """Tell whether the dish is the subject of a remark in which no opinion was recognized."""
     mention = dish.mentions[0]
-    if dish.opinions or mention.has_tag(Tag.UNLISTED) or find_governor(mention).has_tag(Tag.PREPOSITION):
+    governor = find_governor(mention)
+    if dish.opinions or mention.has_tag(Tag.UNLISTED) or governor.has_tag(Tag.PREPOSITION):
         return False
-    return find_copula(mention) is not NO_PHRASE or (
-        mention.find_previous().key == "the" and not dish.is_eaten
-    )
+    if find_copula(mention) is not NO_PHRASE:
+        return True
+    is_introduced = governor is NO_PHRASE or mention.find_previous().key == "the"
+    return is_introduced and not dish.is_eaten and not _names_cuisine(mention)
 
 
 def _is_ordered(dish: Dish) -> bool:
-    """Accept "had the ramen", and not "got pizza from Luca's", which names a kind of food."""
     mention = dish.mentions[0]
-    has_determiner = mention.find_previous().has_tag(Tag.DETERMINER)
     if mention.has_tag(Tag.UNLISTED):
         return dish.is_eaten and mention.find_previous().key == "the"
-    return dish.is_eaten and (has_determiner or mention.find_next().key not in ("from", "at"))
+    return dish.is_eaten and not _names_cuisine(mention)
+
+
+def _names_cuisine(mention: Phrase) -> bool:
+    """Recognize "pizza from Luca's", which names a kind of food and not one dish."""
+    has_determiner = mention.find_previous().has_tag(Tag.DETERMINER)
+    return not has_determiner and mention.find_next().has_tag(Tag.PREPOSITION, Tag.TOPIC_MENTION)

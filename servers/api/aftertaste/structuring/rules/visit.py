@@ -11,6 +11,8 @@ MODE_CUES: dict[Tag, tuple[Mode, float]] = {
     Tag.DINE_IN: ("dineIn", 2.0),
     Tag.WEAK_DINE_IN: ("dineIn", 1.0),
 }
+MODE_BY_PREPOSITION: dict[str, Mode] = {"at": "dineIn", "from": "takeaway"}
+PREPOSITION_WEIGHT = 0.8
 MAX_CORRECTION_DISTANCE = 12
 MAX_PERSON_COUNT = 4
 PERSON_LEAD_WORDS = frozenset(
@@ -18,7 +20,7 @@ PERSON_LEAD_WORDS = frozenset(
 )
 
 
-def find_mode(transcript: Transcript) -> Mode | None:
+def find_mode(transcript: Transcript, name_spans: list[Span]) -> Mode | None:
     cues = [
         (span, mode, weight)
         for tag, (mode, weight) in MODE_CUES.items()
@@ -26,13 +28,17 @@ def find_mode(transcript: Transcript) -> Mode | None:
         if _describes_visit(transcript, span, tag)
     ]
     votes: dict[Mode, float] = {}
+    for span in name_spans[:1]:
+        preposition = transcript.get_token(transcript.include_article(span.start) - 1).key
+        if preposition in MODE_BY_PREPOSITION:
+            votes[MODE_BY_PREPOSITION[preposition]] = PREPOSITION_WEIGHT
     previous_end = 0
     for span, mode, weight in sorted(cues, key=lambda cue: cue[0].start):
         if span.start - previous_end <= MAX_CORRECTION_DISTANCE and transcript.has_phrase_between(
             previous_end, span.start, Tag.STRONG_CORRECTION
         ):
             votes.clear()
-        votes[mode] = max(votes.get(mode, 0.0), weight) + 0.1
+        votes[mode] = votes.get(mode, 0.0) + weight
         previous_end = span.end
     return max(votes, key=lambda mode: votes[mode], default=None)
 
@@ -58,7 +64,9 @@ def _describes_visit(transcript: Transcript, span: Span, tag: Tag) -> bool:
         return False
     if tag is Tag.TO_GO:
         previous = span.start - 1
-        has_verb_before = transcript.has_word_tag(previous, Tag.VERB, Tag.AUXILIARY, Tag.ADJECTIVE, Tag.TOPIC)
+        has_verb_before = transcript.has_word_tag(
+            previous, Tag.VERB, Tag.AUXILIARY, Tag.ADJECTIVE, Tag.TOPIC
+        )
         return not has_verb_before and transcript.get_token(span.end).key not in ("to", "back")
     return True
 
@@ -71,11 +79,16 @@ def _read_people(transcript: Transcript, start: int) -> str | None:
         if transcript.get_token(end).key != "and":
             break
         next_end = _find_person_end(transcript, end + 1)
-        if next_end is None or transcript.is_followed_by(next_end, Tag.COPULA, Tag.VERB, Tag.AUXILIARY, Tag.LIKED_VERB):
+        if next_end is None or transcript.is_followed_by(
+            next_end, Tag.COPULA, Tag.VERB, Tag.AUXILIARY, Tag.LIKED_VERB
+        ):
             break
         end = next_end
     # "Too spicy for me" and "four stars for me" are opinions.
-    if Tag.SELF in transcript.get_tags(start, end) and transcript.get_token(start - 2).key != "just":
+    if (
+        Tag.SELF in transcript.get_tags(start, end)
+        and transcript.get_token(start - 2).key != "just"
+    ):
         return None
     people = transcript.get_text(start, end)
     return people[: -len("'s")] if transcript.tokens[end - 1].is_possessive else people

@@ -42,7 +42,9 @@ def _find_spoken_days(transcript: Transcript, today: date) -> Iterator[tuple[Spa
                 count = 1 if count_key == "a" else NUMBER_WORDS.index(count_key)
                 yield Span(span.start - 1, span.end), count * days_per_unit
     for span in transcript.get_spans(Tag.WEEKDAY):
-        days_ago = (today.weekday() - WEEKDAYS.index(transcript.tokens[span.start].key)) % DAYS_PER_WEEK
+        days_ago = (
+            today.weekday() - WEEKDAYS.index(transcript.tokens[span.start].key)
+        ) % DAYS_PER_WEEK
         is_last_week = days_ago == 0 and transcript.get_token(span.start - 1).key == "last"
         yield span, DAYS_PER_WEEK if is_last_week else days_ago
     for span in transcript.get_spans(Tag.MONTH):
