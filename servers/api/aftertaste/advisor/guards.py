@@ -17,6 +17,7 @@ from aftertaste.advisor.rule_engine import RuleAdvisorEngine
 from aftertaste.advisor.schemas import AdvisorRequest, AdvisorResponse
 from aftertaste.history.grammar import format_number, join_phrases, join_sentences
 from aftertaste.history.records import RestaurantRecord, build_restaurant_records
+from aftertaste.name_key import build_name_key
 
 MAX_LISTED_CLOSED = 5
 
@@ -43,7 +44,10 @@ def build_query(request: AdvisorRequest) -> AdvisorQuery:
         if not restaurant.closed
     ]
     current_date = request.current_date or datetime.date.today()
-    question = parse_question(request.question, [*open_restaurants, *closed], current_date)
+    # A name that an open and a closed restaurant share refers to the open one.
+    open_keys = {build_name_key(restaurant.name) for restaurant in open_restaurants}
+    distinct_closed = [r for r in closed if build_name_key(r.name) not in open_keys]
+    question = parse_question(request.question, [*open_restaurants, *distinct_closed], current_date)
     return AdvisorQuery(question, open_restaurants, closed)
 
 

@@ -100,7 +100,7 @@ def find_known_form(word: str) -> str | None:
     """Return the known word that `word` is, inflects or abbreviates."""
     if word in ABBREVIATIONS:
         return ABBREVIATIONS[word]
-    if word.isdecimal():
+    if word[:1].isdecimal():
         return word
     if is_food_word(word):
         return None

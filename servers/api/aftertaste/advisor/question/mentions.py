@@ -17,7 +17,10 @@ from aftertaste.advisor.question.name_index import (
 )
 from aftertaste.advisor.question.tokens import Token, find_runs, follows_marker
 
-MAX_TYPO_SPAN_WORDS = 6
+# Longer spans match a name only when they spell all of it without a typo.
+MAX_INEXACT_WORDS = 6
+# A name of this many question words is unlikely to occur in a question by chance.
+MIN_VERBATIM_WORDS = 3
 # An edit costs this many matched characters when overlapping candidates are compared.
 TYPO_PENALTY = 2
 # Typos and a leading optional word make a span longer than the name that it spells.
@@ -45,7 +48,7 @@ def find_mentions(tokens: Sequence[Token], index: NameIndex) -> list[Mention]:
             free_indexes.difference_update(mention.span)
     name_word_indexes = [i for i in free_indexes if could_be_name_word(tokens, i, index)]
     for run in find_runs(tokens, name_word_indexes):
-        mentions.extend(find_partial_names(tokens, run, index))
+        mentions.extend(find_partial_names(tokens, run[:MAX_INEXACT_WORDS], index))
     return sorted(mentions, key=lambda mention: mention.span.start)
 
 
@@ -69,7 +72,7 @@ def generate_whole_names(
 def may_hold_typo(span_tokens: Sequence[Token]) -> bool:
     if len(span_tokens) == 1:
         return span_tokens[0].known_form is None and not span_tokens[0].is_food
-    return len(span_tokens) <= MAX_TYPO_SPAN_WORDS and any(
+    return len(span_tokens) <= MAX_INEXACT_WORDS and any(
         token.word not in QUESTION_WORDS for token in span_tokens
     )
 
@@ -82,12 +85,18 @@ def is_used_as_name(tokens: Sequence[Token], span: range, name: IndexedName) -> 
         return False
     if not all(token.word in QUESTION_WORDS for token in span_tokens):
         return True
-    if all(token.is_capitalized for token in span_tokens if token.key not in OPTIONAL_WORDS):
-        return span_tokens[0].key != "i"
-    if follows_marker(tokens, span.start, GRAMMAR[f"{name.kind}_marker"]):
-        return len(span) > 1 or tokens[span.start - 1].word not in GRAMMAR["determiner"]
-    is_verbatim = [token.key for token in span_tokens] == name_words
-    return is_verbatim and len(span) == len(tokens)
+    if len(span) > 1:
+        is_verbatim = [token.key for token in span_tokens] == name_words
+        if span_tokens[-1].is_capitalized or (is_verbatim and len(span) >= MIN_VERBATIM_WORDS):
+            return True
+    elif span_tokens[0].is_capitalized and span_tokens[0].key != "i":
+        return True
+    if len(span) == len(tokens):
+        return True
+    previous_word = tokens[span.start - 1].word if span.start else None
+    if previous_word in GRAMMAR["determiner"] and (len(span) == 1 or previous_word != "the"):
+        return False
+    return follows_marker(tokens, span.start, GRAMMAR[f"{name.kind}_marker"])
 
 
 def could_be_name_word(tokens: Sequence[Token], token_index: int, index: NameIndex) -> bool:

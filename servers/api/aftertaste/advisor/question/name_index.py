@@ -2,12 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from functools import cache
-from itertools import takewhile
+from functools import cache, cached_property
+from itertools import chain, takewhile
 from typing import Literal, NamedTuple
 
 from aftertaste.advisor.question.lexicon import CATEGORY_PHRASES, QUESTION_WORDS
-from aftertaste.advisor.question.spelling import find_closest, stem_word
+from aftertaste.advisor.question.spelling import MAX_TYPO_COUNT, find_closest, stem_word
 from aftertaste.history.people import RELATION_KEYS
 from aftertaste.history.records import RestaurantRecord
 from aftertaste.name_key import build_name_key
@@ -52,23 +52,38 @@ def collect_names(restaurants: Sequence[RestaurantRecord]) -> set[IndexedName]:
 
 class NameIndex:
     def __init__(self, restaurants: Sequence[RestaurantRecord]) -> None:
+        self._names = collect_names(restaurants)
         self._names_by_form: dict[str, set[IndexedName]] = defaultdict(set)
-        self._names_by_stem: dict[str, set[IndexedName]] = defaultdict(set)
+        for name in self._names:
+            self._names_by_form[build_compact_form(name.key.split())].add(name)
+        self._forms_by_length: dict[int, list[str]] = defaultdict(list)
+        for form in sorted(self._names_by_form):
+            self._forms_by_length[len(form)].append(form)
+        self.max_form_length = max(self._forms_by_length, default=0)
+
+    # Built on first use: a question made of question words alone never looks up a word.
+    @cached_property
+    def _names_by_stem(self) -> dict[str, set[IndexedName]]:
+        names_by_stem: dict[str, set[IndexedName]] = defaultdict(set)
         get_stem = cache(stem_word)
-        for name in collect_names(restaurants):
-            words = name.key.split()
-            self._names_by_form[build_compact_form(words)].add(name)
-            for word in words:
-                self._names_by_stem[get_stem(word)].add(name)
-        self._forms = sorted(self._names_by_form)
-        self._stems = sorted(self._names_by_stem)
-        self.max_form_length = max(map(len, self._forms), default=0)
+        for name in self._names:
+            for word in name.key.split():
+                names_by_stem[get_stem(word)].add(name)
+        return names_by_stem
+
+    @cached_property
+    def _stems(self) -> list[str]:
+        return sorted(self._names_by_stem)
 
     def find_whole_name(self, form: str, allow_typos: bool) -> tuple[set[IndexedName], int]:
         """Return the names with the compact form `form`, and the number of typos in it."""
         if form in self._names_by_form:
             return self._names_by_form[form], 0
-        closest = find_closest(form, self._forms) if allow_typos else None
+        if not allow_typos:
+            return set(), 0
+        lengths = range(len(form) - MAX_TYPO_COUNT, len(form) + MAX_TYPO_COUNT + 1)
+        candidates = [*chain.from_iterable(self._forms_by_length.get(n, ()) for n in lengths)]
+        closest = find_closest(form, candidates)
         return (self._names_by_form[closest[0]], closest[1]) if closest else (set(), 0)
 
     def find_by_word(self, word: str, allow_typos: bool = False) -> set[IndexedName]:

@@ -8,6 +8,7 @@ from rapidfuzz.distance import OSA
 MAX_SHORT_WORD_LENGTH = 4
 MIN_TYPO_LENGTH = 4
 MIN_TWO_TYPO_LENGTH = 9
+MAX_TYPO_COUNT = 2
 MIN_BASE_LENGTH = 3
 # Each suffix, with the endings that the base form may have lost before it.
 SUFFIXES = {
@@ -57,7 +58,7 @@ def find_closest(typed: str, candidates: Sequence[str]) -> tuple[str, int] | Non
     """Return the candidate of which `typed` is a typo, with the edit distance."""
     if len(typed) < MIN_TYPO_LENGTH:
         return None
-    max_distance = 2 if len(typed) >= MIN_TWO_TYPO_LENGTH else 1
+    max_distance = MAX_TYPO_COUNT if len(typed) >= MIN_TWO_TYPO_LENGTH else 1
     matches = process.extract(typed, candidates, scorer=OSA.distance, score_cutoff=max_distance)
     for candidate, distance, _ in matches:
         if is_plausible_typo(typed, candidate):

@@ -1,0 +1,28 @@
+import json
+
+import pytest
+
+from tests.support.reviews import build_review
+
+
+def test_open_restaurant_gets_advice(client):
+    context = json.dumps([build_review(liked=("Dumplings",), disliked=("Noodles",))])
+
+    assert client.post("/summary", json={"context": context}).json() == {
+        "summary": "Order the Dumplings, which you’ve enjoyed before. Skip the Noodles, which you "
+        "didn’t enjoy. You gave your one visit 4 stars."
+    }
+
+
+def test_closed_restaurant_gets_no_advice(client):
+    context = json.dumps([build_review(closed=True, liked=("Dumplings",))])
+
+    assert client.post("/summary", json={"context": context}).json() == {
+        "summary": "Blue Lantern is closed. You gave it 4 stars from one visit. You liked the "
+        "Dumplings."
+    }
+
+
+@pytest.mark.parametrize("reviews", [[], [build_review("Casa"), build_review("Siam")]])
+def test_context_must_hold_one_restaurant(client, reviews):
+    assert client.post("/summary", json={"context": json.dumps(reviews)}).status_code == 422

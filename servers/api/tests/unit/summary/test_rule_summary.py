@@ -1,0 +1,82 @@
+import re
+
+import pytest
+
+from aftertaste.summary.rule_engine import write_summary
+from tests.support.reviews import build_record, build_review
+
+
+def summarize(*reviews: dict) -> str:
+    return write_summary(build_record(list(reviews)))
+
+
+def test_summary_covers_dishes_people_and_ratings():
+    summary = summarize(
+        build_review(
+            liked=("Dumplings", "Mapo tofu"), disliked=("Noodles",), forWhom="Maya", skip="greasy"
+        ),
+        build_review(rating=5, age_days=30, liked=("Dumplings",), disliked=("Noodles",)),
+        build_review(age_days=60, liked=("dumplings",)),
+    )
+
+    assert summary == (
+        "Order the Dumplings, which you liked all three times, along with the Mapo tofu. "
+        "Skip the Noodles, which you disliked both times; you noted “greasy”. "
+        "The Mapo tofu went down well with Maya. "
+        "Your ratings are steady, at 4.3 stars over three visits."
+    )
+
+
+def test_review_without_dishes_is_summarized_by_rating_and_date():
+    assert (
+        summarize(build_review()) == "You gave your one visit 4 stars. That was on 9 January 2027."
+    )
+
+
+def test_latest_verdict_decides_advice():
+    summary = summarize(
+        build_review(disliked=("Brisket",)),
+        build_review(age_days=100, liked=("Brisket",)),
+        build_review(age_days=200, liked=("Brisket",)),
+    )
+
+    assert summary.startswith("Skip the Brisket, which you disliked last time, though not before.")
+
+
+def test_skip_note_that_repeats_dish_is_not_quoted():
+    assert "“" not in summarize(build_review(disliked=("Noodles",), skip="the noodles"))
+
+
+def test_skip_note_about_dish_liked_since_is_not_quoted():
+    summary = summarize(
+        build_review(liked=("Noodles",)), build_review(age_days=30, skip="noodles were cold")
+    )
+
+    assert "cold" not in summary
+
+
+def test_dish_note_is_quoted():
+    dishes = [{"name": "Bao", "verdict": "liked", "note": "So fluffy."}]
+
+    assert summarize(build_review(dishes=dishes)).startswith("Order the Bao (“So fluffy”).")
+
+
+@pytest.mark.parametrize("review_count", [1, 2, 200])
+def test_summary_has_two_to_four_short_sentences(review_count):
+    summary = summarize(
+        *(
+            build_review(
+                rating=1 + index % 5,
+                age_days=index,
+                liked=tuple(f"Dish {index}-{number}" for number in range(30)),
+                disliked=tuple(f"Side {number}" for number in range(20)),
+                forWhom=f"Guest {index}",
+                skip="Cold. Slow. Loud. " * 50,
+                worked="The terrace. " * 70,
+            )
+            for index in range(review_count)
+        )
+    )
+
+    assert 2 <= len(re.split(r"\. ", summary)) <= 4
+    assert len(summary) < 500
