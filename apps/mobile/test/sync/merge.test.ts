@@ -1,3 +1,4 @@
+import { insertNotebook } from '../../dev/sampleData/insertNotebook';
 import {
   deleteRestaurant,
   saveRestaurant,
@@ -156,6 +157,23 @@ describe('restaurants', () => {
 
     expect(await first.listRestaurants()).toMatchObject([
       { area: 'Old Town', kind: 'both', closed: 1 },
+    ]);
+  });
+
+  test('moving a review to the merged restaurant does not override an offline edit', async () => {
+    const { first, second, reviewId, createDevice } = await createDevicesWithReview();
+    const third = await createDevice();
+    await insertNotebook(third.database, [
+      { id: '0', name: 'Blue Lantern', kind: 'dineIn', reviews: [] },
+    ]);
+    await second.editReview(reviewId, { notes: 'edited offline' });
+    advanceClock({ minutes: 1 });
+    await syncAll(third, first);
+
+    await syncAll(second, first, third);
+
+    expect(await third.listReviews()).toMatchObject([
+      { notes: 'edited offline', restaurantId: '0' },
     ]);
   });
 
