@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
   },
-  equalSide: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  equalSide: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   fittedSide: { flexDirection: 'row', alignItems: 'center' },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

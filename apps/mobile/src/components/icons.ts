@@ -1,4 +1,5 @@
 import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
+import { faArrowDownAZ } from '@fortawesome/free-solid-svg-icons/faArrowDownAZ';
 import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
 import { faArrowRotateRight } from '@fortawesome/free-solid-svg-icons/faArrowRotateRight';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
@@ -18,6 +19,7 @@ import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
@@ -67,6 +69,7 @@ export const icons = {
   edit: faPen,
   export: faArrowUpFromBracket,
   info: faCircleInfo,
+  keyboard: faKeyboard,
   liked: faThumbsUp,
   location: faLocationDot,
   lock: faLock,
@@ -82,6 +85,7 @@ export const icons = {
   search: faMagnifyingGlass,
   settings: faGear,
   sort: faArrowDownWideShort,
+  sortByName: faArrowDownAZ,
   star: faStar,
   takeaway: faBagShopping,
   warning: faTriangleExclamation,

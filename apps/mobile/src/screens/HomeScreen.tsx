@@ -1,6 +1,66 @@
-import { PageHeader } from '../components/PageHeader';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { StyleSheet, View } from 'react-native';
 
-export function HomeScreen() {
-  return <ScreenLayout header={<PageHeader title="Restaurants" />}>{null}</ScreenLayout>;
+import { Button } from '../components/Button';
+import { QueryFallback } from '../components/QueryFallback';
+import { ScreenLayout } from '../components/ScreenLayout';
+import { StateView } from '../components/StateView';
+import { useRestaurantCounts } from '../hooks/restaurants';
+import { useSettings } from '../hooks/settings';
+import type { TabScreenProps } from '../navigation/routes';
+import { spacing, useIsLargeText } from '../theme';
+import { HomeBanners } from './Home/HomeBanners';
+import { HomeHeader } from './Home/HomeHeader';
+import { RestaurantList } from './Home/RestaurantList';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const isLargeText = useIsLargeText();
+  const settings = useSettings().data;
+  const countsQuery = useRestaurantCounts(settings?.hideClosed ?? false);
+  const counts = countsQuery.data;
+
+  const header = <HomeHeader isSortable={counts?.total !== 0} />;
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        label="Record"
+        icon="microphone"
+        onPress={() => navigation.navigate('Record', {})}
+        style={styles.recordButton}
+      />
+      <Button
+        label="Type"
+        icon={isLargeText ? undefined : 'edit'}
+        variant="tinted"
+        onPress={() => navigation.navigate('ReviewEditor', { kind: 'new' })}
+      />
+    </View>
+  );
+
+  if (settings && counts && counts.total > 0) {
+    // With large text the header scrolls away, which leaves the rows enough height.
+    return (
+      <ScreenLayout isScrollable={false} header={!isLargeText && header} footer={footer}>
+        <RestaurantList view={settings} counts={counts} header={isLargeText && header} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ScreenLayout header={header} footer={footer}>
+      <HomeBanners />
+      {counts ? (
+        <StateView
+          icon="microphone"
+          title="No restaurants yet — record your first meal."
+          message="Say where you ate, what was good and what to skip. It takes a few seconds."
+        />
+      ) : (
+        <QueryFallback query={countsQuery} />
+      )}
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  recordButton: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { DishEntryRow } from '../../components/DishEntryRow';
+import { joinDetails, verdictLabels } from '../../components/labels';
+import { PressableArea } from '../../components/PressableArea';
+import { QueryFallback } from '../../components/QueryFallback';
+import { formatVisitDate } from '../../domain/dates';
+import type { DishSummary, Review } from '../../domain/types';
+import { useReviewList } from '../../hooks/reviews';
+import { spacing } from '../../theme';
+import { describeDish } from './tabs/DishRow';
+import { VerdictBar } from './tabs/VerdictBar';
+
+const MAX_ENTRY_COUNT = 5;
+
+interface DishHistoryProps {
+  restaurantId: string;
+  dish: DishSummary;
+  onRename: () => void;
+  /** Runs before another screen opens. */
+  onLeave: () => void;
+}
+
+/** The latest times that one dish was ordered. Each opens its review. */
+export function DishHistory({ restaurantId, dish, onRename, onLeave }: DishHistoryProps) {
+  const navigation = useNavigation();
+  const reviewsQuery = useReviewList({ restaurantId, dishKey: dish.nameKey });
+
+  function renderEntry(review: Review) {
+    const entry = review.dishes.find(({ nameKey }) => nameKey === dish.nameKey);
+    const title = joinDetails([formatVisitDate(review.visitDate), review.forWhom]);
+    return (
+      entry && (
+        <PressableArea
+          key={review.id}
+          label={[title, verdictLabels[entry.verdict], entry.note].filter(Boolean).join(', ')}
+          onPress={() => {
+            onLeave();
+            navigation.navigate('ReviewDetail', { reviewId: review.id });
+          }}
+        >
+          <DishEntryRow title={title} entry={entry} />
+        </PressableArea>
+      )
+    );
+  }
+
+  return (
+    <View style={styles.history}>
+      <VerdictBar counts={dish.verdictCounts} />
+      <AppText preset="caption" color="textSecondary">
+        {joinDetails([
+          describeDish(dish),
+          dish.entryCount > MAX_ENTRY_COUNT && `Latest ${MAX_ENTRY_COUNT} shown`,
+        ])}
+      </AppText>
+      <View style={styles.entries}>
+        {reviewsQuery.data?.slice(0, MAX_ENTRY_COUNT).map(renderEntry)}
+        {reviewsQuery.isError && <QueryFallback query={reviewsQuery} />}
+      </View>
+      <Button label="Rename dish" icon="edit" variant="tinted" onPress={onRename} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  history: { gap: spacing.sm },
+  entries: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { KindCaption } from '../../components/KindCaption';
+import { formatCount, joinDetails, kindLabels } from '../../components/labels';
+import { StarRow } from '../../components/StarRow';
+import type { RestaurantListing } from '../../domain/types';
+import { spacing, useIsLargeText, type TextPreset } from '../../theme';
+
+const MAX_PAGE_TITLE_LENGTH = 28;
+
+/** A long name takes a smaller style, so that it does not fill the screen. */
+export function getNamePreset(name: string): TextPreset {
+  return name.length > MAX_PAGE_TITLE_LENGTH ? 'heading' : 'pageTitle';
+}
+
+export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing }) {
+  const isLargeText = useIsLargeText();
+  const { name, kind, area, closed, averageRating, reviewCount } = restaurant;
+  return (
+    <View style={[styles.header, !isLargeText && styles.row]}>
+      <View style={[styles.identity, !isLargeText && styles.flexible]}>
+        <AppText role="heading" preset={getNamePreset(name)}>
+          {name}
+        </AppText>
+        <KindCaption
+          kind={kind}
+          text={joinDetails([
+            kind === 'both' ? 'Dine-in and takeaway' : kindLabels[kind],
+            area,
+            reviewCount > 0 && formatCount(reviewCount, 'review'),
+          ])}
+        />
+        {closed && (
+          <View style={styles.closedBadge}>
+            <Badge label="Closed" icon="closed" />
+          </View>
+        )}
+      </View>
+      {averageRating !== null && (
+        <View
+          accessible
+          role="img"
+          aria-label={`Average rating ${averageRating.toFixed(1)} out of 5`}
+          style={isLargeText ? styles.inlineRating : styles.rating}
+        >
+          <AppText preset="pageTitle">{averageRating.toFixed(1)}</AppText>
+          <StarRow rating={averageRating} size={13} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { columnGap: spacing.lg, rowGap: spacing.xs, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  identity: { gap: spacing.xs },
+  flexible: { flex: 1 },
+  closedBadge: { marginTop: spacing.xs },
+  rating: { alignItems: 'flex-end', gap: 6 },
+  inlineRating: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+
+import { AppText } from '../../../components/AppText';
+import { STAR_VALUES } from '../../../components/StarRow';
+import { formatVisitDate } from '../../../domain/dates';
+import type { RestaurantStatistics } from '../../../hooks/restaurants';
+import { fonts, spacing, useColors } from '../../../theme';
+
+const HEIGHT = 148;
+const AXIS_WIDTH = 20;
+const PLOT_INSET = 10;
+const MAX_MARKER_COUNT = 16;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+function getRatingY(rating: number): number {
+  return PLOT_INSET + ((5 - rating) / 4) * (HEIGHT - 2 * PLOT_INSET);
+}
+
+/** Each curve is level at both ends, so the line never overshoots a rating. */
+function buildCurvePath(points: Point[]): string {
+  return points
+    .map(({ x, y }, index) => {
+      const previous = points[index - 1];
+      if (!previous) {
+        return `M${x} ${y}`;
+      }
+      const middleX = (previous.x + x) / 2;
+      return `C${middleX} ${previous.y} ${middleX} ${y} ${x} ${y}`;
+    })
+    .join('');
+}
+
+/** The ratings of two or more visits, oldest first, evenly spaced. */
+export function RatingChart({ history }: { history: RestaurantStatistics['ratingHistory'] }) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const left = AXIS_WIDTH + PLOT_INSET;
+  const right = Math.max(left, width - PLOT_INSET);
+  const points = history.map(({ rating }, index) => ({
+    x: left + ((right - left) * index) / (history.length - 1),
+    y: getRatingY(rating),
+  }));
+  const curvePath = buildCurvePath(points);
+  const markers = points.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
+  const dates = history.map(({ visitDate }) => formatVisitDate(visitDate));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Ratings, oldest first: ${history.map(({ rating }) => rating).join(', ')}`}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <Svg width="100%" height={HEIGHT}>
+        <Defs>
+          <LinearGradient id="ratingArea" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.primary} stopOpacity={0.22} />
+            <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        {STAR_VALUES.map((rating) => (
+          <G key={rating} transform={`translate(0 ${getRatingY(rating)})`}>
+            <Text y={4} fontFamily={fonts.medium} fontSize={12} fill={colors.textSecondary}>
+              {rating}
+            </Text>
+            <Line x1={AXIS_WIDTH} x2="100%" stroke={colors.border} strokeDasharray="2 4" />
+          </G>
+        ))}
+        {width > 0 && (
+          <>
+            <Path d={`${curvePath}V${HEIGHT}H${left}Z`} fill="url(#ratingArea)" />
+            <G stroke={colors.primary} strokeWidth={2.5} strokeLinecap="round">
+              <Path d={curvePath} fill="none" />
+              {markers.map(({ x, y }, index) => (
+                <Circle
+                  key={index}
+                  cx={x}
+                  cy={y}
+                  r={4.5}
+                  fill={index === markers.length - 1 ? colors.primary : colors.background}
+                />
+              ))}
+            </G>
+          </>
+        )}
+      </Svg>
+      <View style={styles.dates}>
+        <AppText preset="caption" color="textSecondary" style={styles.firstDate}>
+          {dates[0]}
+        </AppText>
+        <AppText preset="caption" color="textSecondary" style={styles.lastDate}>
+          {dates[dates.length - 1]}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    marginLeft: AXIS_WIDTH,
+    marginTop: spacing.xs,
+  },
+  firstDate: { flexShrink: 1 },
+  lastDate: { textAlign: 'right' },
+});

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { formatCount, kindLabels, verdictLabels } from '../../../components/labels';
+import { VerdictBadge } from '../../../components/VerdictBadge';
+import { formatInlineDate } from '../../../domain/dates';
+import { MODES, VERDICTS, type RestaurantListing } from '../../../domain/types';
+import type { RestaurantStatistics } from '../../../hooks/restaurants';
+import { spacing, useIsLargeText } from '../../../theme';
+import { RatingBars } from './RatingBars';
+import { RatingChart } from './RatingChart';
+import { VerdictBar } from './VerdictBar';
+
+interface SectionProps {
+  title: string;
+  caption?: string;
+  children: ReactNode;
+}
+
+function StatisticsSection({ title, caption, children }: SectionProps) {
+  return (
+    <View style={styles.section}>
+      <View>
+        <AppText role="heading" preset="rowTitle">
+          {title}
+        </AppText>
+        {caption !== undefined && (
+          <AppText preset="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface StatisticsTabProps {
+  restaurant: RestaurantListing;
+  statistics: RestaurantStatistics;
+}
+
+export function StatisticsTab({ restaurant, statistics }: StatisticsTabProps) {
+  const isLargeText = useIsLargeText();
+  const { ratingHistory, ratingCounts, modeCounts, verdictCounts, firstVisitDate } = statistics;
+  const entryCount = VERDICTS.reduce((sum, verdict) => sum + verdictCounts[verdict], 0);
+  const isHistoryPartial = ratingHistory.length < restaurant.reviewCount;
+
+  return (
+    <View style={styles.tab}>
+      <StatisticsSection
+        title="Rating over time"
+        caption={isHistoryPartial ? `Your last ${ratingHistory.length} visits` : undefined}
+      >
+        {ratingHistory.length > 1 ? (
+          <RatingChart history={ratingHistory} />
+        ) : (
+          <Card>
+            <AppText color="textSecondary">
+              After your second visit, you’ll see whether it’s getting better or worse.
+            </AppText>
+          </Card>
+        )}
+      </StatisticsSection>
+      {entryCount > 0 && (
+        <StatisticsSection
+          title="Dish verdicts"
+          caption={`You liked ${verdictCounts.liked} of the ${formatCount(entryCount, 'dish', 'dishes')} you ordered`}
+        >
+          <VerdictBar counts={verdictCounts} height={14} />
+          <View style={styles.legend}>
+            {VERDICTS.map((verdict) => (
+              <VerdictBadge
+                key={verdict}
+                verdict={verdict}
+                label={`${verdictLabels[verdict]} ${verdictCounts[verdict]}`}
+              />
+            ))}
+          </View>
+        </StatisticsSection>
+      )}
+      <StatisticsSection title="Your ratings">
+        <RatingBars ratingCounts={ratingCounts} />
+      </StatisticsSection>
+      <StatisticsSection
+        title="Visits"
+        caption={firstVisitDate ? `First visit ${formatInlineDate(firstVisitDate)}` : undefined}
+      >
+        <View style={[styles.tiles, !isLargeText && styles.inlineTiles]}>
+          {MODES.map((mode) => (
+            <Card key={mode} accessible style={!isLargeText && styles.inlineTile}>
+              <AppText preset="heading">{modeCounts[mode]}</AppText>
+              <AppText preset="caption" color="textSecondary">
+                {kindLabels[mode]}
+              </AppText>
+            </Card>
+          ))}
+        </View>
+      </StatisticsSection>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { gap: spacing.xl, paddingTop: spacing.lg },
+  section: { gap: spacing.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tiles: { gap: spacing.sm },
+  inlineTiles: { flexDirection: 'row' },
+  inlineTile: { flex: 1 },
+});
