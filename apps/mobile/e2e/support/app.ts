@@ -7,7 +7,7 @@ export type AppOptions = Partial<PreviewOptions> & { driveAccount?: string; driv
 /** Launches the app, or relaunches it with the data that this browser context already holds. */
 export async function openApp(page: Page, options: AppOptions = {}): Promise<void> {
   const entries = Object.entries(options).map(([name, value]) => [name, String(value)]);
-  await page.goto(`/phone.html?${new URLSearchParams(entries)}`);
+  await page.goto(`phone.html?${new URLSearchParams(entries)}`);
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });
 }
 

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { createThemedStyles, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+
+export interface SwipeAction {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface SwipeableRowProps {
+  /** Each must also be reachable without swiping. */
+  actions: readonly SwipeAction[];
+  children: ReactNode;
+}
+
+/** A row that reveals `actions` when it is swiped to the left. */
+export function SwipeableRow({ actions, children }: SwipeableRowProps) {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+
+  const renderActions = (_progress: unknown, _translation: unknown, row: SwipeableMethods) => (
+    <View aria-hidden={!isOpen} style={styles.actions}>
+      {actions.map(({ label, icon, isDestructive = false, onPress }) => {
+        const color = isDestructive ? 'onDanger' : 'onPrimary';
+        return (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            disabled={!isOpen}
+            onPress={() => {
+              row.close();
+              onPress();
+            }}
+            style={[styles.action, isDestructive && styles.destructiveAction]}
+          >
+            <Icon name={icon} color={color} maxScale={1.3} />
+            <AppText preset="tabLabel" color={color} isCentered>
+              {label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableWillClose={() => setIsOpen(false)}
+      childrenContainerStyle={styles.content}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { backgroundColor: colors.background },
+  actions: { flexDirection: 'row' },
+  action: {
+    width: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  destructiveAction: { backgroundColor: colors.danger },
+}));
