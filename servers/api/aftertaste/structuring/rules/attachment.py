@@ -18,6 +18,7 @@ from aftertaste.structuring.rules.tags import Tag
 from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Transcript
 
+LIST_INDEX_BY_WORD = {"first": 0, "former": 0, "mine": 0, "second": 1, "latter": -1, "hers": -1}
 NEAR_DISTANCE = 8
 MAX_DISTANCE = 30
 DISTANT_FACTOR = 0.6
@@ -40,6 +41,8 @@ def attach_opinions(
     for phrase in phrases:
         if phrase.has_tag(*MENTION_TAGS, Tag.RATING):
             walker.visit_mention(phrase)
+        elif phrase.key in LIST_INDEX_BY_WORD and phrase.find_next().has_tag(Tag.COPULA):
+            walker.visit_list_reference(LIST_INDEX_BY_WORD[phrase.key])
         elif opinion := read_opinion(transcript, phrase):
             walker.visit_opinion(opinion)
     return walker.attachment
@@ -59,10 +62,14 @@ class _Walker:
         }
         self._focus = NO_PHRASE
         self._last_dish_mention = NO_PHRASE
+        self._unjudged_mentions: list[Phrase] = []
         self._last_opinion: Opinion | None = None
 
     def visit_mention(self, mention: Phrase) -> None:
         if mention in self._groups:
+            if not self._is_awaiting_opinion():
+                self._unjudged_mentions.clear()
+            self._unjudged_mentions.append(mention)
             self._imply_opinion(mention)
             self._focus = self._last_dish_mention = mention
         elif mention.has_tag(Tag.COMPONENT_MENTION):
@@ -72,6 +79,12 @@ class _Walker:
             mention.has_tag(Tag.RATING) or mention in self._mentions.absent or takes_focus(mention)
         ):
             self._focus = mention
+
+    def visit_list_reference(self, index: int) -> None:
+        """Focus on one of the last dishes, as in "the first was great, the second was dry"."""
+        if len(self._unjudged_mentions) > 1:
+            self._focus = self._unjudged_mentions[index]
+            self._groups[self._focus] = [self._focus]
 
     def visit_opinion(self, opinion: Opinion) -> None:
         target = find_forward_target(opinion.phrase, self._is_awaiting_opinion())

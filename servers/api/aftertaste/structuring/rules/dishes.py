@@ -67,7 +67,9 @@ def collect_dishes(transcript: Transcript, phrases: list[Phrase]) -> DishMention
             not is_eaten and _is_accompaniment(transcript, previous, mention)
         ):
             accompaniments.add(mention)
-        elif not mention.has_tag(Tag.UNLISTED) or _is_in_dish_position(mention, is_eaten):
+        elif not mention.has_tag(Tag.UNLISTED) or _is_in_dish_position(
+            transcript, mention, is_eaten
+        ):
             dish = _find_or_create_dish(transcript, mention, dishes_by_word)
             dish.mentions.append(mention)
             dish.is_eaten |= is_eaten or (
@@ -86,7 +88,7 @@ def find_listed_before(mention: Phrase) -> Phrase:
     return previous if previous.has_tag(Tag.DISH_MENTION) else NO_PHRASE
 
 
-def _is_in_dish_position(mention: Phrase, is_eaten: bool) -> bool:
+def _is_in_dish_position(transcript: Transcript, mention: Phrase, is_eaten: bool) -> bool:
     """Tell whether the syntax suggests that words outside the lexicon name a dish."""
     has_determiner = mention.find_previous().has_tag(Tag.DETERMINER)
     governor = find_governor(mention)
@@ -95,7 +97,10 @@ def _is_in_dish_position(mention: Phrase, is_eaten: bool) -> bool:
     copula = find_copula(mention)
     if copula is not NO_PHRASE:
         # "Sequoia is great" is about a restaurant or a person.
-        return has_determiner or copula.key not in ("is", "are")
+        is_proper_noun = (
+            mention.boundary < Boundary.SENTENCE and transcript.tokens[mention.start].text.istitle()
+        )
+        return has_determiner or not (copula.key in ("is", "are") or is_proper_noun)
     if has_determiner and mention.find_next(Tag.PREPOSITION).has_tag(Tag.RESTAURANT):
         return not governor.has_tag(Tag.PREPOSITION)
     is_listed = find_listed_before(mention) is not NO_PHRASE or mention.find_next(
@@ -104,7 +109,8 @@ def _is_in_dish_position(mention: Phrase, is_eaten: bool) -> bool:
     next_phrase = mention.find_next(*DEGREE_TAGS, across=Boundary.COMMA)
     is_judged = next_phrase.has_tag(*OPINION_TAGS, Tag.SUBJECT_PRONOUN, Tag.RATING_LINK)
     if has_determiner:
-        is_complement = governor.has_tag(Tag.COPULA) or governor.key == "for"
+        is_definite = mention.find_previous().key == "the"
+        is_complement = is_definite and (governor.has_tag(Tag.COPULA) or governor.key == "for")
         return is_listed or is_complement or (is_judged and not governor.has_tag(Tag.PREPOSITION))
     is_hedged = mention.find_next(across=Boundary.COMMA).has_tag(Tag.HEDGE)
     return mention.boundary > Boundary.NONE and (is_hedged or next_phrase.has_tag(*OPINION_TAGS))
@@ -118,6 +124,10 @@ def _is_absent(transcript: Transcript, mention: Phrase) -> bool:
     ):
         # In unpunctuated text the cue may end the previous clause: "they ran out the soup was".
         return not find_copula(mention).has_tag(Tag.SINGULAR_COPULA, Tag.PLURAL_COPULA)
+    if governor.has_tag(Tag.EATEN) and not governor.find_previous().has_tag(Tag.SUBJECT_PRONOUN):
+        cue_start = governor.start - MAX_ABSENCE_DISTANCE
+        if transcript.has_phrase_between(cue_start, governor.start, Tag.OTHER_DINER):
+            return True
     if governor.key in ("not", "no") and not transcript.is_preceded_by(lead_start, Tag.EXCEPTION):
         return governor.key == "not" and not is_subject(mention)
     phrase = mention

@@ -3,7 +3,7 @@
 from enum import Enum, auto
 
 from aftertaste.structuring.rules.lexicon import is_plural
-from aftertaste.structuring.rules.phrases import Phrase, link_phrases
+from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase, link_phrases
 from aftertaste.structuring.rules.tags import (
     DEGREE_TAGS,
     FOOD_HEAD_TAGS,
@@ -17,6 +17,7 @@ from aftertaste.structuring.rules.transcript import Transcript
 
 MAX_RUN_LENGTH = 7
 INGREDIENT_TAGS = (Tag.FOOD, Tag.FLAVORING)
+KEPT_TOPIC_TAGS = frozenset({Tag.WHOLE_MEAL, Tag.TOPIC, Tag.ASPECT})
 SAUCE_WORDS = frozenset({"sauce", "oil", "broth", "gravy"})
 TOPIC_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.NOT_RESTAURANT, *TIME_TAGS)
 
@@ -56,6 +57,14 @@ def _get_role(phrase: Phrase) -> Role:
     precedes_food = phrase.find_next().has_tag(*FOOD_WORD_TAGS, Tag.UNKNOWN)
     is_attributive = precedes_food and not is_predicate and previous.key != "too"
 
+    is_one_word = phrase.end - phrase.start == 1
+    if (
+        phrase.has_tag(Tag.GOOD_QUALITY)
+        and is_one_word
+        and is_attributive
+        and previous.key == "the"
+    ):
+        return Role.MODIFIER
     if phrase.has_tag(*FUNCTION_WORD_TAGS, *OPINION_TAGS, Tag.PERSON):
         is_noun = follows_determiner and phrase.find_next().has_tag(Tag.COPULA)
         is_food_word = phrase.has_tag(*FOOD_WORD_TAGS) and (is_attributive or is_noun)
@@ -129,6 +138,8 @@ def _joins_ingredients(run: Run, phrase: Phrase) -> bool:
         return False
     if not last.has_tag(*INGREDIENT_TAGS) or not second.has_tag(*FOOD_WORD_TAGS):
         return False
+    if second.has_tag(Tag.FLAVORING):
+        return not is_plural(last.key) or second.find_next() is NO_PHRASE
     head = second.find_next()
     if head.has_tag(Tag.SINGULAR_COPULA):
         return run[0][0].find_previous().has_tag(Tag.DETERMINER)
@@ -153,7 +164,7 @@ def _merge_run(run: Run) -> Phrase:
     first, first_role = run[0]
     if first_role is Role.NONE:
         return first
-    name_run = _remove_trailing_words(run)
+    name_run = _remove_trailing_word(run)
     return Phrase(
         start=first.start,
         end=run[-1][0].end,
@@ -163,33 +174,29 @@ def _merge_run(run: Run) -> Phrase:
     )
 
 
-def _remove_trailing_words(run: Run) -> Run:
-    """Reduce "lobster special" to "lobster" and "pizza crust" to "pizza"."""
-    if len(run) == 1 or _has_sauce(run):
+def _remove_trailing_word(run: Run) -> Run:
+    """Reduce "pizza crust" to "pizza", and drop a modifier that has no noun after it."""
+    if len(run) == 1:
         return run
-    (previous, previous_role), (last, last_role) = run[-2:]
-    is_part_of_dish = last.has_tag(Tag.COMPONENT) and previous.has_tag(Tag.DISH)
-    is_serving = last.has_tag(Tag.SERVING) and previous_role in (Role.HEAD, Role.UNKNOWN)
-    return run[:-1] if is_part_of_dish or is_serving or last_role is Role.MODIFIER else run
+    (previous, _), (last, last_role) = run[-2:]
+    is_part_of_dish = (
+        last.has_tag(Tag.COMPONENT) and last.key not in SAUCE_WORDS and previous.has_tag(Tag.DISH)
+    )
+    return run[:-1] if is_part_of_dish or last_role is Role.MODIFIER else run
 
 
 def _classify_run(run: Run) -> frozenset[Tag]:
     last, last_role = run[-1]
     roles = {role for _, role in run}
-    if _has_sauce(run) or (last.has_tag(Tag.SERVING) and run[0][0].has_tag(Tag.FLAVORING)):
+    if last.has_tag(Tag.SERVING) and not roles.isdisjoint({Role.HEAD, Role.PART}):
         return frozenset({Tag.DISH_MENTION})
     if last_role in (Role.TOPIC, Role.NOUN):
-        return frozenset({Tag.TOPIC_MENTION}) | (
-            last.tags & {Tag.WHOLE_MEAL, Tag.TOPIC, Tag.ASPECT}
-        )
-    if last_role is Role.PART and last.has_tag(Tag.COMPONENT):
+        return frozenset({Tag.TOPIC_MENTION}) | (last.tags & KEPT_TOPIC_TAGS)
+    has_named_head = any(phrase.has_tag(Tag.DISH) or phrase.key == "in" for phrase, _ in run)
+    if last_role is Role.PART and last.has_tag(Tag.COMPONENT) and not has_named_head:
         return frozenset({Tag.COMPONENT_MENTION})
     if Role.HEAD in roles:
         return frozenset({Tag.DISH_MENTION})
-    if Role.UNKNOWN not in roles:
-        return frozenset({Tag.COMPONENT_MENTION})
-    return frozenset({Tag.DISH_MENTION, Tag.UNLISTED})
-
-
-def _has_sauce(run: Run) -> bool:
-    return any(phrase.key == "in" for phrase, _ in run)
+    if Role.UNKNOWN in roles:
+        return frozenset({Tag.DISH_MENTION, Tag.UNLISTED})
+    return frozenset({Tag.COMPONENT_MENTION})

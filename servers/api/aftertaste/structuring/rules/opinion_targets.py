@@ -33,7 +33,12 @@ def find_forward_target(opinion: Phrase, is_focus_waiting: bool) -> Phrase:
             return target
     if opinion.find_next().key in ("about", "with", "for", "to") and not is_focus_waiting:
         target = _find_object(opinion.find_next())
-        if target.has_tag(Tag.DISH_MENTION) and find_subject(opinion) is NO_PHRASE:
+        if target.has_tag(Tag.DISH_MENTION) and find_subject(opinion).key in (
+            "",
+            "there",
+            "i",
+            "we",
+        ):
             return target
     target = _find_inverted_subject(opinion)
     return target if target is not NO_PHRASE else _find_modified_noun(opinion, is_focus_waiting)

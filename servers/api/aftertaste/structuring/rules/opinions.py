@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS
+from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, is_subject
 from aftertaste.structuring.rules.tags import (
     DEGREE_TAGS,
     FUNCTION_WORD_TAGS,
@@ -32,7 +32,7 @@ MEANING_BY_TAG = {
     Tag.SUPERLATIVE: Meaning("liked", "neutral", 2.5),
     Tag.NEUTRAL: Meaning("neutral", "disliked", 2.2),
     Tag.DISLIKED: Meaning("disliked", "neutral", 2.2),
-    Tag.LIKED: Meaning("liked", "disliked", 2.0),
+    Tag.LIKED: Meaning("liked", "disliked", 2.2),
     Tag.BAD_QUALITY: Meaning("disliked", "liked", 1.6),
     Tag.GOOD_QUALITY: Meaning("liked", "disliked", 1.2),
 }
@@ -132,8 +132,13 @@ def _is_excess(phrase: Phrase) -> bool:
 
 
 def _is_bad_predicate(phrase: Phrase) -> bool:
-    """Recognize "the fish was off" and "it tasted like soap"."""
+    """Recognize "the fish was off", "it was all bread" and "it tasted like soap"."""
     copula = phrase.find_previous(*DEGREE_TAGS)
+    if phrase.key == "all":
+        filler = phrase.find_next()
+        return (
+            copula.has_tag(Tag.COPULA) and filler.has_tag(*MENTION_TAGS) and not is_subject(filler)
+        )
     if phrase.key == "like":
         complement = phrase.find_next(Tag.DETERMINER, *DEGREE_TAGS, across=Boundary.COMMA)
         is_praise = complement.has_tag(Tag.PERSON, *OPINION_TAGS)
@@ -163,11 +168,13 @@ def _is_unlisted_fault(phrase: Phrase) -> bool:
 
 
 def _read_answer(phrase: Phrase) -> Tag | None:
-    """Recognize the verdicts in "Dumplings, yes. Noodles, no."."""
+    """Recognize the verdicts in "Dumplings, yes. Noodles, no." and in "but it was not"."""
+    if phrase.find_next(across=Boundary.COMMA) is not NO_PHRASE:
+        return None
+    if phrase.key == "not" and phrase.find_previous().has_tag(Tag.COPULA, Tag.AUXILIARY):
+        return Tag.DISLIKED
     follows_dish = phrase.find_previous(across=Boundary.COMMA).has_tag(Tag.DISH_MENTION)
-    if follows_dish and phrase.find_next(across=Boundary.COMMA) is NO_PHRASE:
-        return {"yes": Tag.LIKED, "no": Tag.DISLIKED}.get(phrase.key)
-    return None
+    return {"yes": Tag.LIKED, "no": Tag.DISLIKED}.get(phrase.key) if follows_dish else None
 
 
 def _is_faint_praise(negation: Phrase) -> bool:
@@ -215,7 +222,7 @@ def _find_negation(phrase: Phrase) -> Phrase:
             subject = previous.find_previous()
             return subject if subject.key in ("neither", "nothing", "nobody") else NO_PHRASE
         is_transparent = previous.has_tag(
-            *DEGREE_TAGS, Tag.DETERMINER, Tag.COPULA, Tag.AUXILIARY, Tag.VERB
+            *DEGREE_TAGS, *LEAD_TAGS, Tag.COPULA, Tag.AUXILIARY, Tag.VERB
         )
         if not is_transparent and previous.key not in ("as", "all", "to"):
             break

@@ -68,11 +68,9 @@ def _read_rating(
         return None
 
     number_end = transcript.find_end(start + 1, Tag.HALF) or start + 1
-    unit_end = number_end
-    if transcript.is_followed_by(number_end, Tag.STAR_UNIT) or _has_misheard_unit(
-        transcript, number_end, is_misheard
-    ):
-        unit_end += 1
+    # Two misheard words in a row are more often ordinary speech: "to start".
+    unit_tags = (Tag.STAR_UNIT,) if is_misheard else (Tag.STAR_UNIT, Tag.MISHEARD_STAR_UNIT)
+    unit_end = transcript.find_end(number_end, *unit_tags) or number_end
     end = transcript.find_end(unit_end, Tag.HALF) or unit_end
     if number_end > start + 1 or end > unit_end:
         number += 0.5
@@ -100,11 +98,6 @@ def _read_misheard_number(transcript: Transcript, index: int) -> float | None:
         if transcript.has_word_tag(index, tag):
             return number
     return None
-
-
-def _has_misheard_unit(transcript: Transcript, index: int, is_number_misheard: bool) -> bool:
-    # Two misheard words in a row are more often ordinary speech: "to start".
-    return not is_number_misheard and transcript.is_followed_by(index, Tag.MISHEARD_STAR_UNIT)
 
 
 def _is_bare_rating(transcript: Transcript, span: Span, previous: RatingMention | None) -> bool:

@@ -5,7 +5,12 @@ from itertools import groupby
 from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, find_governor, is_subject
-from aftertaste.structuring.rules.tags import FUNCTION_WORD_TAGS, OPINION_ADJECTIVE_TAGS, Tag
+from aftertaste.structuring.rules.tags import (
+    FUNCTION_WORD_TAGS,
+    OPINION_ADJECTIVE_TAGS,
+    OPINION_TAGS,
+    Tag,
+)
 from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Transcript
 from aftertaste.structuring.rules.verdicts import JudgedDish
@@ -37,20 +42,21 @@ def list_dishes(transcript: Transcript, dishes: list[JudgedDish], verdict: Verdi
     return _join_within_limit(entries, ", ", MAX_REMARK_LENGTH)
 
 
-def collect_notes(
-    transcript: Transcript, phrases: list[Phrase], dishes: list[JudgedDish], used: set[Phrase]
-) -> str:
-    """Quote the clauses that no other field has taken. `used` holds the phrases that one has."""
-    used = used.union(
-        *(judged.dish.mentions for judged in dishes),
-        (opinion.phrase for judged in dishes for opinion in judged.dish.opinions),
-    )
+def collect_notes(transcript: Transcript, phrases: list[Phrase], dishes: list[JudgedDish]) -> str:
+    """Quote the clauses that say something which no other field holds."""
+    dish_phrases = {mention for judged in dishes for mention in judged.dish.mentions}
+    dish_phrases.update(opinion.phrase for judged in dishes for opinion in judged.dish.opinions)
     notes = []
     for sentence in _split_sentences(phrases):
-        for is_unused, clauses in groupby(_split_clauses(sentence), key=used.isdisjoint):
-            remark = _trim_conjunctions([phrase for clause in clauses for phrase in clause])
-            is_whole_sentence = used.isdisjoint(sentence)
-            if is_unused and _is_informative(transcript, remark, is_whole_sentence):
+        clause_groups = [
+            (is_used, [phrase for clause in clauses for phrase in clause])
+            for is_used, clauses in groupby(
+                _split_clauses(sentence), key=lambda clause: _is_used(clause, dish_phrases)
+            )
+        ]
+        for is_used, group in clause_groups:
+            remark = _trim_conjunctions(group)
+            if not is_used and _is_informative(transcript, remark, len(clause_groups) == 1):
                 text = transcript.get_text(remark[0].start, remark[-1].end)
                 notes.append(f"{capitalize_first_letter(text)}.")
     return _join_within_limit(notes, " ", MAX_NOTES_LENGTH)
@@ -88,6 +94,8 @@ def _starts_clause(phrase: Phrase) -> bool:
         return False
     if phrase.has_tag(Tag.CONTRAST, Tag.RATING, Tag.AVOID, Tag.SUBJECT_PRONOUN):
         return not previous.has_tag(Tag.AUXILIARY, Tag.VERB, Tag.COPULA, Tag.SUBJECT_PRONOUN)
+    if previous.has_tag(Tag.RESTAURANT) and phrase.has_tag(Tag.DETERMINER, Tag.RESTAURANT):
+        return True
     if phrase.has_tag(Tag.AND, Tag.DETERMINER):
         phrase = phrase.find_next(*LEAD_TAGS)
     if phrase.has_tag(Tag.SUBJECT_PRONOUN) or (
@@ -95,6 +103,14 @@ def _starts_clause(phrase: Phrase) -> bool:
     ):
         return not find_governor(phrase).has_tag(Tag.PREPOSITION)
     return False
+
+
+def _is_used(clause: Clause, dish_phrases: set[Phrase]) -> bool:
+    """Tell whether `clause` is about a dish or the rating, or only names the restaurant."""
+    if any(phrase in dish_phrases or phrase.has_tag(Tag.RATING) for phrase in clause):
+        return True
+    has_name = any(phrase.has_tag(Tag.RESTAURANT) for phrase in clause)
+    return has_name and not any(phrase.has_tag(Tag.REMARK, *OPINION_TAGS) for phrase in clause)
 
 
 def _trim_conjunctions(remark: Clause) -> Clause:
@@ -108,6 +124,8 @@ def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: b
     if len(remark) < 2:
         return False
     start, end = remark[0].start, remark[-1].end
+    if transcript.has_phrase_between(start, end, Tag.STRONG_CORRECTION):
+        return False
     has_mention = any(
         phrase.has_tag(Tag.TOPIC, Tag.WHOLE_MEAL, Tag.DISH_MENTION) for phrase in remark
     )
@@ -115,8 +133,10 @@ def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: b
         phrase.has_tag(Tag.COPULA, Tag.VERB, *OPINION_ADJECTIVE_TAGS) for phrase in remark
     )
     content_count = sum(not phrase.has_tag(*FUNCTION_WORD_TAGS) for phrase in remark)
+    has_verdict = any(phrase.has_tag(*OPINION_TAGS) for phrase in remark)
     return (
         transcript.has_phrase_between(start, end, Tag.REMARK)
+        or (has_verdict and content_count > 1)
         or (has_mention and has_predicate)
         or (is_whole_sentence and content_count >= MIN_SENTENCE_CONTENT_COUNT)
     )

@@ -23,7 +23,7 @@ from aftertaste.structuring.rules.tokenizer import Boundary
 from aftertaste.structuring.rules.transcript import Span, Transcript
 from aftertaste.structuring.word_lists import read_sections
 
-MIN_SCORE = 3.5
+MIN_SCORE = 3.0
 KNOWN_NAME_SCORE = 6.0
 CAPITALIZED_SCORE = 2.0
 SCORE_LOSS_PER_SIMILARITY_POINT = 0.15
@@ -260,7 +260,7 @@ def _is_description(transcript: Transcript, span: Span) -> bool:
     if transcript.has_word_tag(last, Tag.VENUE):
         return transcript.get_token(span.start - 1).key == "the" and all(
             transcript.has_word_tag(
-                index, Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER
+                index, Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER, Tag.ADJECTIVE
             )
             for index in range(span.start, span.end)
         )

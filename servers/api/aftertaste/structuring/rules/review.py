@@ -47,7 +47,6 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
     )
     if not (dishes or rating is not None or attachment.meal_opinions or is_about_restaurant):
         return {}
-    used_phrases = {phrase for phrase in phrases if phrase.has_tag(Tag.RATING, Tag.RESTAURANT)}
     return {
         "restaurantName": restaurant and restaurant.name,
         "kind": find_kind(transcript, mode),
@@ -56,7 +55,7 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
         "forWhom": find_for_whom(transcript, name_spans),
         "worked": list_dishes(transcript, dishes, "liked"),
         "skip": list_dishes(transcript, dishes, "disliked"),
-        "notes": collect_notes(transcript, phrases, dishes, used_phrases),
+        "notes": collect_notes(transcript, phrases, dishes),
         "visitDate": find_visit_date(transcript, request.recording_date),
         "dishes": [
             {

@@ -65,6 +65,7 @@ class Tag(StrEnum):
     EATEN = auto()
     NOT_EATEN_BEFORE = auto()
     NOT_EATEN_AFTER = auto()
+    OTHER_DINER = auto()
     HYPOTHETICAL = auto()
     HEARSAY = auto()
     EXCEPTION = auto()

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import pairwise
 
 from aftertaste.structuring.rules.lexicon import PhraseIndex
 from aftertaste.structuring.rules.tags import WORD_CLASS_TAGS, Tag
@@ -53,9 +54,14 @@ class Transcript:
         return [token.key for token in self.tokens[start:end]]
 
     def get_text(self, start: int, end: int) -> str:
-        """Return the original text of the tokens from `start` to `end`."""
-        text = self.text[self.tokens[start].start_offset : self.tokens[end - 1].end_offset]
-        return " ".join(text.split())
+        """Return the original text of the tokens from `start` to `end`, without hesitations."""
+        parts = [self.tokens[start].text]
+        for previous, token in pairwise(self.tokens[start:end]):
+            if token.start_offset == previous.start_offset:
+                continue
+            gap = self.text[previous.end_offset : token.start_offset]
+            parts += [" " if any(map(str.isalnum, gap)) else gap, token.text]
+        return " ".join("".join(parts).split())
 
     def get_tags(self, start: int, end: int) -> frozenset[Tag]:
         return self._tags_by_start[start].get(end, frozenset())

@@ -9,6 +9,7 @@ from aftertaste.structuring.rules.opinions import OPPOSITE_VERDICTS, Opinion
 from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.syntax import find_copula, find_governor
 from aftertaste.structuring.rules.tags import Tag
+from aftertaste.structuring.rules.tokenizer import Boundary
 
 NEUTRAL_RATING = 3
 
@@ -27,7 +28,7 @@ def judge_dishes(
     }
     stated_words = {word for dish in dishes if stated_verdicts[dish] for word in dish.words}
     meal_verdict = _count_votes(meal_opinions)
-    rating_verdict = _convert_rating(visit_rating)
+    rating_verdict = _explain_rating(visit_rating, set(stated_verdicts.values()))
 
     judged_dishes: list[JudgedDish] = []
     for dish, verdict in stated_verdicts.items():
@@ -48,7 +49,10 @@ def _guess_verdict(
 ) -> Verdict:
     """Judge a dish that is described in words that the lexicon lacks."""
     mention = dish.mentions[-1]
-    if find_copula(mention).find_next().has_tag(Tag.NEGATION):
+    predicate = mention.find_next(
+        Tag.COPULA, Tag.AUXILIARY, Tag.SUBJECT_PRONOUN, Tag.ADVERB, across=Boundary.COMMA
+    )
+    if predicate.has_tag(Tag.NEGATION):
         return "disliked"
     if previous_verdict and find_governor(mention).has_tag(Tag.CONTRAST):
         return OPPOSITE_VERDICTS[previous_verdict]
@@ -57,9 +61,19 @@ def _guess_verdict(
     return visit_verdict or "neutral"
 
 
+def _explain_rating(rating: int | None, stated_verdicts: set[Verdict | None]) -> Verdict | None:
+    """Return the verdict that, beside the stated ones, best accounts for the visit's rating."""
+    if rating == NEUTRAL_RATING and "liked" in stated_verdicts:
+        return "neutral" if "disliked" in stated_verdicts else "disliked"
+    if rating == NEUTRAL_RATING and "disliked" in stated_verdicts:
+        return "liked"
+    return _convert_rating(rating)
+
+
 def _count_votes(opinions: list[Opinion]) -> Verdict | None:
     votes: dict[Verdict, float] = defaultdict(float)
-    for opinion in opinions:
+    # In reverse order, so that the later opinion wins a tie.
+    for opinion in reversed(opinions):
         if not opinion.is_hypothetical:
             votes[opinion.verdict] += opinion.weight
     return max(votes, key=lambda verdict: votes[verdict], default=None)

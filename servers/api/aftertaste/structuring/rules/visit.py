@@ -102,7 +102,14 @@ def _find_person_end(transcript: Transcript, start: int) -> int | None:
     if token.boundary:
         return None
     if end := transcript.find_end(index, *PERSON_TAGS, Tag.SELF):
-        return end + transcript.is_followed_by(end, Tag.GIVEN_NAME)
+        has_name = transcript.is_followed_by(end, Tag.GIVEN_NAME, Tag.UNKNOWN)
+        return end + (
+            has_name
+            and (
+                transcript.has_word_tag(end, Tag.GIVEN_NAME)
+                or transcript.tokens[end].text.istitle()
+            )
+        )
     is_name = (
         index == start
         and token.text.istitle()
