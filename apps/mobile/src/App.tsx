@@ -10,6 +10,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { createApiClient } from './api/createApiClient';
 import { ApiClientContext } from './hooks/ApiClientContext';
 import { createQueryClient } from './hooks/createQueryClient';
+import { DraftQueueProvider } from './hooks/DraftQueueProvider';
 import { SyncProvider } from './hooks/SyncProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/Launch/CrashScreen';
@@ -33,9 +34,11 @@ export function App({ services }: { services: Services }) {
                 <StoreProvider store={store}>
                   <LaunchGate>
                     <SyncProvider>
-                      <ErrorBoundary FallbackComponent={CrashScreen}>
-                        <RootNavigator />
-                      </ErrorBoundary>
+                      <DraftQueueProvider>
+                        <ErrorBoundary FallbackComponent={CrashScreen}>
+                          <RootNavigator />
+                        </ErrorBoundary>
+                      </DraftQueueProvider>
                     </SyncProvider>
                   </LaunchGate>
                 </StoreProvider>

@@ -1,7 +1,8 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE, textPresets, useColors, useThemeScheme } from '../theme';
+import { useInterruptionGuard } from './interruptionGuard';
 
 export interface AppTextInputProps extends TextInputProps {
   label: string;
@@ -12,8 +13,10 @@ export interface AppTextInputProps extends TextInputProps {
 const { fontFamily, fontSize } = textPresets.body.style;
 
 /** A themed input without a frame or a visible label. */
-export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps) {
+export function AppTextInput({ label, style, onFocus, onBlur, ...inputProps }: AppTextInputProps) {
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  useInterruptionGuard(isFocused);
   return (
     <TextInput
       aria-label={label}
@@ -22,6 +25,14 @@ export function AppTextInput({ label, style, ...inputProps }: AppTextInputProps)
       cursorColor={colors.primary}
       maxFontSizeMultiplier={textPresets.body.maxScale}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
       {...inputProps}
     />
   );

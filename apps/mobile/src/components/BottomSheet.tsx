@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useInterruptionGuard } from './interruptionGuard';
 
 export interface BottomSheetProps {
   title: string;
@@ -18,6 +19,7 @@ export interface BottomSheetProps {
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useInterruptionGuard();
   return (
     <Modal
       transparent

@@ -67,3 +67,29 @@ export async function listAudioPaths(database: Database): Promise<string[]> {
     .execute();
   return rows.flatMap((row) => row.audioPath ?? []);
 }
+
+/** Sets the drafts whose request was cut off by a kill back to pending. */
+export async function resetInterruptedDrafts(database: Database): Promise<void> {
+  await database
+    .updateTable('draft')
+    .set({ status: 'pending' })
+    .where('status', 'in', ['transcribing', 'structuring'])
+    .execute();
+}
+
+/** A voice review keeps its draft's id, and a deleted review leaves a tombstone or a marker. */
+export async function wasSavedAsReview(database: Database, draftId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('review')
+    .select('id')
+    .where('id', '=', draftId)
+    .union(
+      database
+        .selectFrom('syncMarker')
+        .select('id')
+        .where('type', '=', 'review')
+        .where('id', '=', draftId),
+    )
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import { deleteDraft, getDraft, listDrafts } from '../database/drafts';
-import { deleteRecordings } from '../database/recordingFiles';
+import { getDraft, listDrafts } from '../database/drafts';
+import { discardDraft } from '../drafts/recordings';
 import { useServices } from '../services/ServicesContext';
 import { useDatabase } from './DatabaseContext';
 
@@ -23,6 +23,8 @@ export function useDraft(draftId: string | null | undefined) {
   return useQuery({
     queryKey: [...DRAFTS_KEY, draftId],
     queryFn: () => (draftId ? getDraft(database, draftId) : null),
+    // The Editor reads its draft once at mount, so it must not get an outdated cached one.
+    gcTime: 0,
   });
 }
 
@@ -32,10 +34,7 @@ export function useDeleteDraft() {
   const queryClient = useQueryClient();
   const { files } = useServices();
   return useMutation({
-    mutationFn: async (draftId: string) => {
-      const draft = await deleteDraft(database, draftId);
-      await deleteRecordings(files, draft ? [draft.audioPath] : []);
-    },
+    mutationFn: (draftId: string) => discardDraft({ database, files }, draftId),
     onSettled: () => invalidateDrafts(queryClient),
   });
 }

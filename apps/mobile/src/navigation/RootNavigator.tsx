@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useSettings } from '../hooks/settings';
@@ -17,14 +17,17 @@ import { ReviewEditorScreen } from '../screens/ReviewEditorScreen';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
+import { useOpenFinishedDrafts } from './useOpenFinishedDrafts';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const isOnboardingDone = useSettings().data?.onboardingDone;
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  useOpenFinishedDrafts(navigationRef);
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingDone ? (
           <>

@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AutoStopReason } from '../drafts/RecordingMonitor';
+
 export type TabRoutes = {
   Home: undefined;
   Advisor: undefined;
@@ -19,7 +21,7 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Record: { restaurantId?: string };
-  Processing: { draftId: string };
+  Processing: { draftId: string; stopReason?: AutoStopReason };
   ReviewEditor: EditorTarget;
   RestaurantDetail: { restaurantId: string };
   RestaurantEditor: { restaurantId?: string };

@@ -1,6 +1,69 @@
-import { PageHeader } from '../components/PageHeader';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
-export function DraftsScreen() {
-  return <ScreenLayout header={<PageHeader title="Drafts" />}>{null}</ScreenLayout>;
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { BarButton, NavigationBar } from '../components/NavigationBar';
+import { QueryFallback } from '../components/QueryFallback';
+import { ScreenLayout } from '../components/ScreenLayout';
+import { StateView } from '../components/StateView';
+import { useDrafts } from '../hooks/drafts';
+import type { StackScreenProps } from '../navigation/routes';
+import { spacing } from '../theme';
+import { DraftCard } from './Drafts/DraftCard';
+
+export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
+  const draftsQuery = useDrafts();
+  const drafts = draftsQuery.data;
+
+  function renderContent() {
+    if (drafts === undefined) {
+      return <QueryFallback query={draftsQuery} />;
+    }
+    if (drafts.length === 0) {
+      return (
+        <StateView
+          icon="check"
+          title="No drafts waiting"
+          message="A voice note stays here until you save it as a review."
+        >
+          <Button
+            label="Record a meal"
+            icon="microphone"
+            onPress={() => navigation.navigate('Record', {})}
+          />
+        </StateView>
+      );
+    }
+    return (
+      <>
+        <AppText preset="caption" color="textSecondary">
+          Voice notes stay here until you save or delete them.
+        </AppText>
+        {drafts.map((draft) => (
+          <Animated.View key={draft.id} entering={FadeIn} layout={LinearTransition}>
+            <DraftCard draft={draft} />
+          </Animated.View>
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <NavigationBar
+          title="Drafts"
+          leading={<BarButton label="Back" isBack onPress={() => navigation.goBack()} />}
+        />
+      }
+      contentStyle={styles.content}
+    >
+      {renderContent()}
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});
