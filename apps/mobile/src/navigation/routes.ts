@@ -4,18 +4,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AutoStopReason } from '../drafts/RecordingMonitor';
 
+import type { EditorTarget } from '../domain/editorSession';
+
 export type TabRoutes = {
   Home: undefined;
   Advisor: undefined;
   Search: undefined;
   Settings: undefined;
 };
-
-/** What the Review Editor opens: a typed review, a voice draft or a saved review. */
-export type EditorTarget =
-  | { kind: 'new'; restaurantId?: string }
-  | { kind: 'draft'; draftId: string }
-  | { kind: 'saved'; reviewId: string };
 
 export type StackRoutes = {
   Onboarding: undefined;

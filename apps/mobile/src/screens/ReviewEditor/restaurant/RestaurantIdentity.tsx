@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { joinDetails } from '../../../components/labels';
+import { MonogramTile } from '../../../components/MonogramTile';
+import type { RestaurantListing } from '../../../domain/types';
+import { spacing, useIsLargeText } from '../../../theme';
+
+export function describeSavedRestaurant({ area, closed }: RestaurantListing): string {
+  return joinDetails(['In your notebook', area, closed && 'Closed']);
+}
+
+interface RestaurantIdentityProps {
+  name: string;
+  caption: string;
+  isSmall?: boolean;
+}
+
+export function RestaurantIdentity({ name, caption, isSmall = false }: RestaurantIdentityProps) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      {!isLargeText && <MonogramTile name={name} isSmall={isSmall} />}
+      <View style={styles.text}>
+        <AppText preset={isSmall ? 'bodyStrong' : 'rowTitle'}>{name}</AppText>
+        <AppText preset="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MenuRow } from '../../../components/MenuRow';
+import { PressableArea } from '../../../components/PressableArea';
+import { SearchField } from '../../../components/SearchField';
+import { SectionHeading } from '../../../components/SectionHeading';
+import type { RestaurantListing } from '../../../domain/types';
+import { useRecentRestaurants, type RestaurantMatches } from '../../../hooks/restaurants';
+import { spacing } from '../../../theme';
+import { RestaurantChips } from './RestaurantChips';
+import { describeSavedRestaurant, RestaurantIdentity } from './RestaurantIdentity';
+
+const RECENT_COUNT = 6;
+const MATCH_COUNT = 4;
+
+interface RestaurantPickerProps {
+  name: string;
+  matches: RestaurantMatches | undefined;
+  isAutoFocused: boolean;
+  onChangeName: (name: string) => void;
+  onChoose: (name: string) => void;
+}
+
+export function RestaurantPicker({
+  name,
+  matches,
+  isAutoFocused,
+  onChangeName,
+  onChoose,
+}: RestaurantPickerProps) {
+  const recentRestaurants = useRecentRestaurants(RECENT_COUNT).data ?? [];
+  const trimmedName = name.trim();
+
+  function renderMatch(restaurant: RestaurantListing) {
+    const caption = describeSavedRestaurant(restaurant);
+    return (
+      <PressableArea
+        key={restaurant.id}
+        label={`${restaurant.name}, ${caption}`}
+        onPress={() => onChoose(restaurant.name)}
+        style={styles.match}
+      >
+        <RestaurantIdentity name={restaurant.name} caption={caption} isSmall />
+      </PressableArea>
+    );
+  }
+
+  return (
+    <View>
+      <SectionHeading style={styles.heading}>Where did you eat?</SectionHeading>
+      <SearchField
+        label="Restaurant"
+        placeholder="Restaurant name"
+        value={name}
+        onChangeText={onChangeName}
+        onSubmitEditing={() => onChoose(trimmedName)}
+        autoCapitalize="words"
+        autoFocus={isAutoFocused}
+        returnKeyType="done"
+      />
+      {trimmedName === '' && (
+        <RestaurantChips heading="Recent" restaurants={recentRestaurants} onChoose={onChoose} />
+      )}
+      {trimmedName !== '' && matches && (
+        <View style={styles.matches}>
+          {matches.exactMatch && renderMatch(matches.exactMatch)}
+          {[...matches.partialMatches, ...matches.nearMatches]
+            .slice(0, MATCH_COUNT)
+            .map(renderMatch)}
+          {matches.exactMatch === null && (
+            <MenuRow
+              icon="add"
+              title={`Add “${trimmedName}”`}
+              subtitle="New restaurant"
+              onPress={() => onChoose(trimmedName)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: spacing.sm },
+  matches: { marginTop: spacing.xs },
+  match: { paddingVertical: spacing.sm },
+});
