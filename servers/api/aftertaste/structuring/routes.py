@@ -3,6 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
+from starlette.concurrency import run_in_threadpool
 
 from aftertaste.structuring.engine import StructuringEngine
 from aftertaste.structuring.schemas import StructureRequest, StructureResponse
@@ -24,4 +25,5 @@ async def structure_review(
     body: StructureRequest, engine: StructuringEngineDependency
 ) -> StructureResponse:
     """Extract the restaurant, rating, dishes and remarks from the text of a review."""
-    return validate_candidate(await engine.structure_review(body), body)
+    candidate = await engine.structure_review(body)
+    return await run_in_threadpool(validate_candidate, candidate, body)

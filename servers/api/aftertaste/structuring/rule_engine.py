@@ -4,8 +4,8 @@ from collections.abc import Mapping
 
 from starlette.concurrency import run_in_threadpool
 
-from aftertaste.structuring.rules.lexicon import load_lexicon
 from aftertaste.structuring.rules.review import parse_review
+from aftertaste.structuring.rules.text.lexicon import load_lexicon
 from aftertaste.structuring.schemas import StructureRequest
 
 

@@ -3,17 +3,22 @@
 from itertools import groupby
 
 from aftertaste.schemas import Verdict
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, find_governor, is_subject
-from aftertaste.structuring.rules.tags import (
+from aftertaste.structuring.rules.opinions.verdicts import JudgedDish
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.syntax import (
+    LEAD_TAGS,
+    MENTION_TAGS,
+    find_governor,
+    is_subject,
+)
+from aftertaste.structuring.rules.text.tags import (
     FUNCTION_WORD_TAGS,
     OPINION_ADJECTIVE_TAGS,
     OPINION_TAGS,
     Tag,
 )
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Transcript
-from aftertaste.structuring.rules.verdicts import JudgedDish
+from aftertaste.structuring.rules.text.tokenizer import Boundary
+from aftertaste.structuring.rules.text.transcript import Transcript
 from aftertaste.structuring.schemas import MAX_NOTES_LENGTH, MAX_REMARK_LENGTH
 
 MAX_REASON_COUNT = 2

@@ -1,17 +1,17 @@
 """Runs the stages of the parser and assembles their results."""
 
-from aftertaste.structuring.rules.attachment import attach_opinions
-from aftertaste.structuring.rules.dishes import collect_dishes
-from aftertaste.structuring.rules.lexicon import PhraseIndex, index_known_dishes
-from aftertaste.structuring.rules.mentions import merge_mentions
-from aftertaste.structuring.rules.phrases import split_phrases
-from aftertaste.structuring.rules.rating_mentions import find_rating_mentions
-from aftertaste.structuring.rules.ratings import assign_ratings
+from aftertaste.structuring.rules.dishes.collection import collect_dishes
+from aftertaste.structuring.rules.dishes.mentions import merge_mentions
+from aftertaste.structuring.rules.opinions.attachment import attach_opinions
+from aftertaste.structuring.rules.opinions.verdicts import judge_dishes
+from aftertaste.structuring.rules.ratings.assignment import assign_ratings
+from aftertaste.structuring.rules.ratings.mentions import find_rating_mentions
 from aftertaste.structuring.rules.remarks import capitalize_first_letter, collect_notes, list_dishes
-from aftertaste.structuring.rules.restaurant import find_restaurant
-from aftertaste.structuring.rules.tags import Tag
-from aftertaste.structuring.rules.transcript import Transcript
-from aftertaste.structuring.rules.verdicts import judge_dishes
+from aftertaste.structuring.rules.restaurant.selection import find_restaurant
+from aftertaste.structuring.rules.text.lexicon import PhraseIndex, index_known_dishes
+from aftertaste.structuring.rules.text.phrases import split_phrases
+from aftertaste.structuring.rules.text.tags import Tag
+from aftertaste.structuring.rules.text.transcript import Transcript
 from aftertaste.structuring.rules.visit import MODE_CUES, find_for_whom, find_kind, find_mode
 from aftertaste.structuring.rules.visit_date import find_visit_date
 from aftertaste.structuring.schemas import StructureRequest

@@ -1,8 +1,8 @@
 """Reads how the meal was eaten and whom it was for."""
 
 from aftertaste.schemas import Kind, Mode
-from aftertaste.structuring.rules.tags import FUNCTION_WORD_TAGS, PERSON_TAGS, TIME_TAGS, Tag
-from aftertaste.structuring.rules.transcript import Span, Transcript
+from aftertaste.structuring.rules.text.tags import FUNCTION_WORD_TAGS, PERSON_TAGS, TIME_TAGS, Tag
+from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 MODE_CUES: dict[Tag, tuple[Mode, float]] = {
     Tag.TAKEAWAY: ("takeaway", 3.0),
@@ -90,8 +90,7 @@ def _read_people(transcript: Transcript, start: int) -> str | None:
         and transcript.get_token(start - 2).key != "just"
     ):
         return None
-    people = transcript.get_text(start, end)
-    return people[: -len("'s")] if transcript.tokens[end - 1].is_possessive else people
+    return transcript.get_name(start, end)
 
 
 def _find_person_end(transcript: Transcript, start: int) -> int | None:

@@ -3,9 +3,9 @@
 from collections.abc import Iterator
 from datetime import date, timedelta
 
-from aftertaste.structuring.rules.rating_mentions import NUMBER_WORDS
-from aftertaste.structuring.rules.tags import Tag
-from aftertaste.structuring.rules.transcript import Span, Transcript
+from aftertaste.structuring.rules.ratings.mentions import NUMBER_WORDS
+from aftertaste.structuring.rules.text.tags import Tag
+from aftertaste.structuring.rules.text.transcript import Span, Transcript
 from aftertaste.structuring.word_lists import read_sections
 
 DAYS_PER_WEEK = 7

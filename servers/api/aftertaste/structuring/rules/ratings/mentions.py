@@ -4,14 +4,14 @@ import math
 import re
 from dataclasses import dataclass
 
-from aftertaste.structuring.rules.tags import (
+from aftertaste.structuring.rules.text.tags import (
     FUNCTION_WORD_TAGS,
     OPINION_ADJECTIVE_TAGS,
     OPINION_VERB_TAGS,
     Tag,
 )
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Span, Transcript
+from aftertaste.structuring.rules.text.tokenizer import Boundary
+from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 MAX_RATING = 5
 NUMBER_WORDS = (

@@ -1,12 +1,16 @@
 """Separates the rating of the visit from the ratings of dishes and of other topics."""
 
-from aftertaste.structuring.rules.dishes import Dish, find_listed_before
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.rating_mentions import RatingMention
-from aftertaste.structuring.rules.syntax import LEAD_TAGS, MENTION_TAGS, find_copula, find_governor
-from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Transcript
+from aftertaste.structuring.rules.dishes.collection import Dish
+from aftertaste.structuring.rules.ratings.mentions import RatingMention
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.syntax import (
+    LEAD_TAGS,
+    find_governor,
+    find_listed_before,
+)
+from aftertaste.structuring.rules.text.tags import DEGREE_TAGS, OPINION_TAGS, Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary
+from aftertaste.structuring.rules.text.transcript import Transcript
 
 MAX_OVERALL_CUE_DISTANCE = 8
 MAX_CORRECTION_DISTANCE = 12
@@ -70,44 +74,42 @@ def _is_disclaimed(transcript: Transcript, rating: Phrase) -> bool:
 
 
 def _find_owner(rating: Phrase) -> Phrase:
-    """Find the mention in "five stars for the tofu", "the tofu gets five" or "give the tofu five"."""
+    """Return the dish, aspect or restaurant that `rating` is explicitly given to, or NO_PHRASE."""
     preposition = rating.find_next()
-    if preposition.key in ("for", "to", "on"):
+    if preposition.key in ("for", "to", "on"):  # "five stars for the tofu"
         owner = preposition.find_next(*LEAD_TAGS)
-        is_aside = owner.has_tag(Tag.TOPIC_MENTION) and not owner.has_tag(Tag.ASPECT)
-        if owner.has_tag(*MENTION_TAGS) and not is_aside:
+        if owner.has_tag(Tag.DISH_MENTION, Tag.ASPECT, Tag.RESTAURANT, Tag.WHOLE_MEAL):
             return owner
-    # The adjective in "is a solid five" is part of the rating, unlike that in "is good five stars".
-    adjective = rating.find_previous()
-    lead = (
-        adjective
-        if adjective.has_tag(Tag.RATING_BEFORE) and adjective.find_previous().key in ("a", "an")
-        else rating
+
+    # The adjective in "is a solid five" is part of the rating, unlike in "is solid five stars".
+    has_adjective = rating.find_previous().find_previous().key in ("a", "an")
+    skipped_tags = (Tag.LIKED, Tag.ADJECTIVE) if has_adjective else ()
+    previous = rating.find_previous(*DEGREE_TAGS, Tag.DETERMINER, Tag.COLLECTIVE, *skipped_tags)
+    governor = find_governor(previous)
+    if previous.has_tag(Tag.DISH_MENTION):  # "give the tofu five"
+        return previous if governor.key in ("give", "gave", "giving", "rate") else NO_PHRASE
+    if previous.has_tag(Tag.ASPECT):  # "service one star", but not "slow service three stars"
+        is_described = governor.has_tag(*OPINION_TAGS, Tag.REMARK, Tag.PREPOSITION)
+        return NO_PHRASE if is_described else previous
+    return (
+        _find_rated_subject(previous)
+        if previous.has_tag(Tag.RATING_LINK, Tag.RATING_BEFORE)
+        else NO_PHRASE
     )
-    link = lead.find_previous(*DEGREE_TAGS, Tag.DETERMINER, Tag.COLLECTIVE)
-    if link.has_tag(Tag.DISH_MENTION) and find_governor(link).key in ("give", "gave", "rate"):
-        return link
-    if link.has_tag(Tag.ASPECT) and not find_governor(link).has_tag(
-        *OPINION_TAGS, Tag.REMARK, Tag.PREPOSITION
-    ):
-        return link
-    if not link.has_tag(Tag.RATING_LINK, Tag.RATING_BEFORE):
-        return NO_PHRASE
-    owner = link.find_previous(
-        *DEGREE_TAGS,
-        Tag.AUXILIARY,
-        Tag.COLLECTIVE,
-        Tag.SUBJECT_PRONOUN,
-        Tag.OTHER_PRONOUN,
-        across=Boundary.COMMA,
+
+
+def _find_rated_subject(verb: Phrase) -> Phrase:
+    """Find the mention in "the tofu gets five" and "the tofu I would give five"."""
+    subject = verb.find_previous(*DEGREE_TAGS, Tag.COLLECTIVE)
+    if subject.has_tag(Tag.DISH_MENTION, Tag.ASPECT):
+        return subject
+    fronted = verb.find_previous(
+        *DEGREE_TAGS, Tag.AUXILIARY, Tag.SUBJECT_PRONOUN, across=Boundary.COMMA
     )
-    is_object = find_governor(owner).has_tag(
-        Tag.VERB, Tag.AUXILIARY, Tag.AVOID, Tag.LIKED_VERB, Tag.DISLIKED_VERB
+    is_object = find_governor(fronted).has_tag(
+        Tag.VERB, Tag.AUXILIARY, Tag.PREPOSITION, *OPINION_TAGS
     )
-    is_own_subject = owner.find_next() is link or find_copula(owner) is link
-    if owner.has_tag(Tag.DISH_MENTION) and (is_own_subject or not is_object):
-        return owner
-    return owner if owner.has_tag(Tag.ASPECT) and is_own_subject else NO_PHRASE
+    return fronted if fronted.has_tag(Tag.DISH_MENTION) and not is_object else NO_PHRASE
 
 
 def _corrects(transcript: Transcript, previous: Phrase, rating: Phrase, last_dish: Phrase) -> bool:

@@ -1,12 +1,17 @@
 """Groups the dishes of a list, which share the opinions that come before or after it."""
 
-from aftertaste.structuring.rules.dishes import Dish, find_listed_before
-from aftertaste.structuring.rules.lexicon import is_plural
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.syntax import find_copula, find_governor, find_lead_start
-from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_TAGS, OPINION_VERB_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Transcript
+from aftertaste.structuring.rules.dishes.collection import Dish
+from aftertaste.structuring.rules.dishes.status import is_eaten
+from aftertaste.structuring.rules.text.lexicon import is_plural
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.syntax import (
+    find_copula,
+    find_governor,
+    find_listed_before,
+    is_subject,
+)
+from aftertaste.structuring.rules.text.tags import OPINION_VERB_TAGS, Tag
+from aftertaste.structuring.rules.text.transcript import Transcript
 
 MAX_GROUP_SIZE = 12
 
@@ -52,32 +57,22 @@ def _split_list(transcript: Transcript, mentions: list[Phrase]) -> list[list[Phr
 
 
 def _count_subjects(transcript: Transcript, mentions: list[Phrase]) -> int:
+    """Count the last mentions that belong to the following predicate alone, or return 0."""
     first, last = mentions[0], mentions[-1]
     copula = find_copula(last)
     governor = find_governor(first)
     has_opinion_before = governor.has_tag(*OPINION_VERB_TAGS)
     if copula is NO_PHRASE:
-        next_phrase = last.find_next(*DEGREE_TAGS, across=Boundary.NONE)
-        return (
-            1
-            if has_opinion_before
-            and next_phrase.has_tag(*OPINION_TAGS)
-            and not next_phrase.has_tag(*OPINION_VERB_TAGS)
-            else 0
-        )
+        return 1 if has_opinion_before and is_subject(last) else 0
     is_object = (
         has_opinion_before
         or governor.has_tag(Tag.PREPOSITION, Tag.COPULA)
-        or transcript.is_preceded_by(find_lead_start(first), Tag.EATEN)
+        or is_eaten(transcript, first)
     )
     if copula.has_tag(Tag.SINGULAR_COPULA):
         return 1 if is_object or last.find_previous().has_tag(Tag.DETERMINER) else 0
-    if not is_object:
-        return 0
-    is_collective = copula.find_next().has_tag(Tag.COLLECTIVE) or (
-        last.find_next().has_tag(Tag.COLLECTIVE)
-    )
-    if is_collective and not has_opinion_before:
+    is_collective = last.find_next(Tag.COPULA).has_tag(Tag.COLLECTIVE)
+    if not is_object or (is_collective and not has_opinion_before):
         return 0
     needs_two_subjects = copula.has_tag(Tag.PLURAL_COPULA) and not is_plural(last.key)
     return 2 if is_collective or needs_two_subjects else 1

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from itertools import pairwise
 
-from aftertaste.structuring.rules.tags import WORD_CLASS_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Span, Transcript
+from aftertaste.structuring.rules.text.tags import WORD_CLASS_TAGS, Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary
+from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 # Bounds every search among neighbors, which keeps the parser linear on repetitive input.
 MAX_SKIPPED_PHRASE_COUNT = 8
@@ -24,6 +24,10 @@ class Phrase:
     boundary: Boundary
     previous: "Phrase | None" = field(default=None, repr=False)
     next: "Phrase | None" = field(default=None, repr=False)
+
+    @property
+    def is_one_word(self) -> bool:
+        return self.end - self.start == 1
 
     def has_tag(self, *tags: Tag) -> bool:
         return not self.tags.isdisjoint(tags)
@@ -59,9 +63,9 @@ def split_phrases(transcript: Transcript, tagged_spans: Iterable[tuple[Span, Tag
     tagged_by_start: dict[int, tuple[Span, Tag]] = {}
     tagged_indexes: set[int] = set()
     for span, tag in tagged_spans:
-        if tagged_indexes.isdisjoint(range(span.start, span.end)):
+        if tagged_indexes.isdisjoint(span.indexes):
             tagged_by_start[span.start] = (span, tag)
-            tagged_indexes.update(range(span.start, span.end))
+            tagged_indexes.update(span.indexes)
 
     phrases: list[Phrase] = []
     start = 0

@@ -6,15 +6,17 @@ from dataclasses import dataclass
 
 from rapidfuzz import fuzz, process
 
-from aftertaste.structuring.rules.name_spans import MAX_NAME_WORD_COUNT
-from aftertaste.structuring.rules.tags import Tag
-from aftertaste.structuring.rules.tokenizer import split_keys
-from aftertaste.structuring.rules.transcript import Span, Transcript
+from aftertaste.structuring.rules.restaurant.capitalized_names import MAX_NAME_WORD_COUNT
+from aftertaste.structuring.rules.text.tags import Tag
+from aftertaste.structuring.rules.text.tokenizer import split_keys
+from aftertaste.structuring.rules.text.transcript import Span, Transcript
+from aftertaste.structuring.word_lists import read_sections
 
 EXACT_SIMILARITY = 100.0
 MIN_SIMILARITY = 79.0
 MIN_FUZZY_NAME_LENGTH = 5
 MAX_FUZZY_START_COUNT = 200
+VENUE_WORDS = frozenset(read_sections("restaurant_cues.txt")[Tag.VENUE])
 # Applied in order, these spell words that sound alike in the same way.
 SOUND_REPLACEMENTS = [
     (re.compile(pattern), replacement)
@@ -47,14 +49,24 @@ class KnownNames:
         self._names_by_letters = {"".join(keys): name for name, keys in self._keys_by_name.items()}
         self._max_word_count = max(map(len, keys_by_name.values()), default=0) + 1
 
-    def find_exact_matches(self, transcript: Transcript) -> Iterator[NameMatch]:
+    def find_matches(self, transcript: Transcript, fuzzy_starts: list[int]) -> list[NameMatch]:
+        """Return the exact matches anywhere, and the similar ones at `fuzzy_starts`."""
+        matches = list(self._find_exact_matches(transcript))
+        matched_indexes = {index for match in matches for index in match.span.indexes}
+        return matches + [
+            match
+            for match in self._find_similar_matches(transcript, fuzzy_starts)
+            if matched_indexes.isdisjoint(match.span.indexes)
+        ]
+
+    def _find_exact_matches(self, transcript: Transcript) -> Iterator[NameMatch]:
         keys = transcript.get_keys(0, len(transcript.tokens))
         for start in range(len(keys)):
             for end in range(start + 1, min(start + self._max_word_count, len(keys)) + 1):
                 if name := self._names_by_letters.get("".join(keys[start:end])):
                     yield NameMatch(Span(start, end), name, EXACT_SIMILARITY)
 
-    def find_similar_matches(self, transcript: Transcript, starts: list[int]) -> list[NameMatch]:
+    def _find_similar_matches(self, transcript: Transcript, starts: list[int]) -> list[NameMatch]:
         """Match the spans at `starts` by the mean similarity of their spelling and their sound."""
         spans = [
             span
@@ -82,13 +94,13 @@ class KnownNames:
             and len(_encode_spelling(name_keys[name_index])) >= MIN_FUZZY_NAME_LENGTH
         ]
 
-    def complete_name(self, keys: list[str], venue_words: set[str]) -> str | None:
+    def complete_name(self, keys: list[str]) -> str | None:
         """Return the only name that is `keys` plus a venue word: "Marisol's" [Cantina]."""
         short_keys = _remove_article(keys)
         names = [
             name
             for name, name_keys in self._keys_by_name.items()
-            if name_keys[:-1] == short_keys and name_keys[-1] in venue_words
+            if name_keys[:-1] == short_keys and name_keys[-1] in VENUE_WORDS
         ]
         return names[0] if len(names) == 1 else None
 

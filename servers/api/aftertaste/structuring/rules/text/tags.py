@@ -28,6 +28,7 @@ class Tag(StrEnum):
     CORRECTION = auto()
     STRONG_CORRECTION = auto()
     NAME_CONNECTOR = auto()
+    NAME_LINK = auto()
 
     # foods.txt
     FOOD = auto()
@@ -105,6 +106,7 @@ class Tag(StrEnum):
     NAME_PREFIX = auto()
     GENERIC_VENUE = auto()
     NOT_RESTAURANT = auto()
+    STREET = auto()
 
     # visit_cues.txt
     TAKEAWAY = auto()

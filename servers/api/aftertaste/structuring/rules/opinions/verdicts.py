@@ -4,12 +4,12 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from aftertaste.schemas import Verdict
-from aftertaste.structuring.rules.dishes import Dish
-from aftertaste.structuring.rules.opinions import OPPOSITE_VERDICTS, Opinion
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.syntax import find_copula, find_governor
-from aftertaste.structuring.rules.tags import Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
+from aftertaste.structuring.rules.dishes.collection import Dish
+from aftertaste.structuring.rules.opinions.reading import OPPOSITE_VERDICTS, Opinion
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.syntax import find_copula, find_governor
+from aftertaste.structuring.rules.text.tags import Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary
 
 NEUTRAL_RATING = 3
 

@@ -2,24 +2,26 @@
 
 from dataclasses import dataclass, field, replace
 
-from aftertaste.structuring.rules.dish_groups import group_mentions
-from aftertaste.structuring.rules.dishes import Dish, DishMentions
-from aftertaste.structuring.rules.opinion_targets import find_forward_target, takes_focus
-from aftertaste.structuring.rules.opinions import OPPOSITE_VERDICTS, Opinion, read_opinion
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.syntax import (
+from aftertaste.structuring.rules.dishes.collection import Dish, DishMentions
+from aftertaste.structuring.rules.dishes.groups import group_mentions
+from aftertaste.structuring.rules.opinions.reading import OPPOSITE_VERDICTS, Opinion, read_opinion
+from aftertaste.structuring.rules.opinions.targets import find_forward_target, takes_focus
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.syntax import (
     MENTION_TAGS,
     find_copula,
     find_governor,
     find_lead_start,
     find_subject,
 )
-from aftertaste.structuring.rules.tags import Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
-from aftertaste.structuring.rules.transcript import Transcript
+from aftertaste.structuring.rules.text.tags import Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary
+from aftertaste.structuring.rules.text.transcript import Transcript
 
 LIST_INDEX_BY_WORD = {"first": 0, "former": 0, "mine": 0, "second": 1, "latter": -1, "hers": -1}
+MAX_HEARSAY_DISTANCE = 2
 NEAR_DISTANCE = 8
+MAX_IMPLICATION_DISTANCE = 12
 MAX_DISTANCE = 30
 DISTANT_FACTOR = 0.6
 CONTRAST_FACTOR = 1.5
@@ -110,61 +112,63 @@ class _Walker:
 
     def _find_backward_target(self, opinion: Opinion) -> Phrase:
         """Return the focus, or the last dish if only food can be meant: "it was delicious"."""
-        is_about_food = opinion.phrase.has_tag(Tag.FOOD_SPECIFIC, Tag.REORDER)
+        phrase = opinion.phrase
+        has_determiner = phrase.find_previous().has_tag(Tag.DETERMINER)
+        if has_determiner and phrase.find_next().has_tag(Tag.SINGULAR_COPULA):
+            return NO_PHRASE  # "The only downside was the noise."
         keeps_focus = (
-            not is_about_food
+            not phrase.has_tag(Tag.FOOD_SPECIFIC, Tag.REORDER)
             or self._focus.has_tag(Tag.DISH_MENTION, Tag.WHOLE_MEAL)
-            or find_subject(opinion.phrase) is self._focus
+            or find_subject(phrase) is self._focus
         )
         target = self._focus if keeps_focus else self._last_dish_mention
         return target if opinion.start - target.end <= MAX_DISTANCE else NO_PHRASE
 
     def _add_dish_opinion(self, mention: Phrase, opinion: Opinion) -> None:
-        transcript = self._transcript
-        first_mention = self._groups[mention][0]
-        is_hearsay = transcript.is_preceded_by(find_lead_start(first_mention), Tag.HEARSAY)
+        lead_start = find_lead_start(self._groups[mention][0])
+        is_reported = self._transcript.is_preceded_by(lead_start, Tag.HEARSAY)
+        is_hearsay = is_reported and opinion.start - mention.end <= MAX_HEARSAY_DISTANCE
         for dish in self._get_dishes(mention):
-            previous = dish.opinions[-1] if dish.opinions else None
-            weight = opinion.weight
-            if previous and opinion.start - previous.phrase.end <= MAX_DISTANCE:
-                gap = (previous.phrase.end, opinion.start)
-                if transcript.has_phrase_between(*gap, Tag.STRONG_CORRECTION):
-                    dish.opinions.clear()
-                elif transcript.has_phrase_between(*gap, Tag.CONTRAST):
-                    weight *= CONTRAST_FACTOR
-                elif transcript.get_boundary_between(*gap) == Boundary.SENTENCE:
-                    weight *= DISTANT_FACTOR
-                if opinion.start - previous.phrase.end > NEAR_DISTANCE:
-                    weight *= DISTANT_FACTOR
-            is_hypothetical = opinion.is_hypothetical or (
-                is_hearsay and previous is None and (opinion.start - mention.end <= 2)
-            )
-            dish.opinions.append(replace(opinion, weight=weight, is_hypothetical=is_hypothetical))
+            if dish.opinions:
+                _add_later_opinion(self._transcript, dish, opinion)
+            else:
+                dish.opinions.append(
+                    replace(opinion, is_hypothetical=True) if is_hearsay else opinion
+                )
 
     def _imply_opinion(self, mention: Phrase) -> None:
         """Carry the last verdict over in "so was the soup" and reverse it in "except the soup"."""
         last = self._last_opinion
-        if last is None or mention.start - last.phrase.end > NEAR_DISTANCE + 4:
+        if last is None or mention.start - last.phrase.end > MAX_IMPLICATION_DISTANCE:
             return
-        transcript = self._transcript
-        lead_start = find_lead_start(mention)
-        if find_copula(mention) is not NO_PHRASE and not transcript.is_preceded_by(
-            lead_start, Tag.EXCEPTION
-        ):
-            return
-        if transcript.is_preceded_by(lead_start, Tag.EXCEPTION):
+        if self._transcript.is_preceded_by(find_lead_start(mention), Tag.EXCEPTION):
             verdict = OPPOSITE_VERDICTS[last.verdict]
-        elif (
-            transcript.is_preceded_by(lead_start, Tag.SAME_BEFORE)
-            or transcript.find_end(mention.end, Tag.SAME_AFTER)
-            or (
-                find_governor(mention).has_tag(Tag.AND)
-                and self._groups[mention][0] is mention
-                and mention.find_next(across=Boundary.COMMA) is NO_PHRASE
-            )
-        ):
+        elif self._groups[mention][0] is mention and _is_likewise(self._transcript, mention):
             verdict = last.verdict
         else:
             return
         for dish in self._get_dishes(mention):
             dish.opinions.append(Opinion(mention, mention.start, verdict, IMPLIED_WEIGHT))
+
+
+def _is_likewise(transcript: Transcript, mention: Phrase) -> bool:
+    """Recognize "so was [the soup]", "[the soup] too" and a final "and [the soup]"."""
+    is_last = mention.find_next(across=Boundary.COMMA) is NO_PHRASE
+    return find_copula(mention) is NO_PHRASE and (
+        transcript.is_preceded_by(find_lead_start(mention), Tag.SAME_BEFORE)
+        or transcript.find_end(mention.end, Tag.SAME_AFTER) is not None
+        or (is_last and find_governor(mention).has_tag(Tag.AND))
+    )
+
+
+def _add_later_opinion(transcript: Transcript, dish: Dish, opinion: Opinion) -> None:
+    """Weigh `opinion` by what stands between it and the dish's previous opinion."""
+    gap_start = max(dish.opinions[-1].phrase.end, opinion.start - MAX_DISTANCE)
+    factor = DISTANT_FACTOR if opinion.start - gap_start > NEAR_DISTANCE else 1.0
+    if transcript.has_phrase_between(gap_start, opinion.start, Tag.STRONG_CORRECTION):
+        dish.opinions.clear()
+    elif transcript.has_phrase_between(gap_start, opinion.start, Tag.CONTRAST):
+        factor *= CONTRAST_FACTOR
+    elif transcript.get_boundary_between(gap_start, opinion.start) == Boundary.SENTENCE:
+        factor *= DISTANT_FACTOR
+    dish.opinions.append(replace(opinion, weight=opinion.weight * factor))

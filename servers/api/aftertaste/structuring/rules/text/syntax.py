@@ -1,8 +1,8 @@
 """Questions about the position of a mention within its clause."""
 
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.tags import DEGREE_TAGS, OPINION_ADJECTIVE_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Boundary
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
+from aftertaste.structuring.rules.text.tags import DEGREE_TAGS, OPINION_ADJECTIVE_TAGS, Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary
 
 # The words that may lead a noun: "the two big [dumplings]".
 LEAD_TAGS = (Tag.DETERMINER, Tag.NUMBER, Tag.ADJECTIVE)
@@ -44,3 +44,15 @@ def find_subject(predicate: Phrase) -> Phrase:
     if not copula.has_tag(Tag.COPULA):
         return NO_PHRASE
     return copula.find_previous(Tag.AUXILIARY, Tag.COLLECTIVE, across=Boundary.COMMA)
+
+
+def find_listed_before(mention: Phrase) -> Phrase:
+    """Return the dish mention that `mention` follows in a list, or NO_PHRASE."""
+    previous = mention.find_previous(*LEAD_TAGS, Tag.AND, across=Boundary.COMMA)
+    return previous if previous.has_tag(Tag.DISH_MENTION) else NO_PHRASE
+
+
+def find_listed_after(mention: Phrase) -> Phrase:
+    """Mirror `find_listed_before`."""
+    following = mention.find_next(*LEAD_TAGS, Tag.AND, across=Boundary.COMMA)
+    return following if following.has_tag(Tag.DISH_MENTION) else NO_PHRASE

@@ -1,37 +1,19 @@
 """Merges each run of nouns and their modifiers into one mention of a dish, component or topic."""
 
-from enum import Enum, auto
-
-from aftertaste.structuring.rules.lexicon import is_plural
-from aftertaste.structuring.rules.phrases import NO_PHRASE, Phrase, link_phrases
-from aftertaste.structuring.rules.tags import (
-    DEGREE_TAGS,
+from aftertaste.structuring.rules.dishes.noun_roles import Role, get_role
+from aftertaste.structuring.rules.text.lexicon import is_plural
+from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase, link_phrases
+from aftertaste.structuring.rules.text.tags import (
     FOOD_HEAD_TAGS,
     FOOD_WORD_TAGS,
-    FUNCTION_WORD_TAGS,
-    OPINION_TAGS,
-    TIME_TAGS,
     Tag,
 )
-from aftertaste.structuring.rules.transcript import Transcript
+from aftertaste.structuring.rules.text.transcript import Transcript
 
 MAX_RUN_LENGTH = 7
 INGREDIENT_TAGS = (Tag.FOOD, Tag.FLAVORING)
 KEPT_TOPIC_TAGS = frozenset({Tag.WHOLE_MEAL, Tag.TOPIC, Tag.ASPECT})
 SAUCE_WORDS = frozenset({"sauce", "oil", "broth", "gravy"})
-TOPIC_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.NOT_RESTAURANT, *TIME_TAGS)
-
-
-class Role(Enum):
-    """What a phrase can be within a noun phrase."""
-
-    HEAD = auto()
-    PART = auto()
-    MODIFIER = auto()
-    UNKNOWN = auto()
-    NOUN = auto()
-    TOPIC = auto()
-    NONE = auto()
 
 
 Run = list[tuple[Phrase, Role]]
@@ -40,7 +22,7 @@ Run = list[tuple[Phrase, Role]]
 def merge_mentions(transcript: Transcript, phrases: list[Phrase]) -> list[Phrase]:
     runs: list[Run] = []
     for phrase in phrases:
-        role = _get_role(phrase)
+        role = get_role(phrase)
         if runs and (_joins_ingredients(runs[-1], phrase) or _joins_sauce(runs[-1], phrase)):
             runs[-1].append((phrase, Role.MODIFIER))
         elif runs and _continues_run(transcript, runs[-1], phrase, role):
@@ -50,84 +32,31 @@ def merge_mentions(transcript: Transcript, phrases: list[Phrase]) -> list[Phrase
     return link_phrases([_merge_run(run) for run in runs])
 
 
-def _get_role(phrase: Phrase) -> Role:
-    previous = phrase.find_previous()
-    follows_determiner = previous.has_tag(Tag.DETERMINER)
-    is_predicate = phrase.find_previous(*DEGREE_TAGS, Tag.NEGATION).has_tag(Tag.COPULA)
-    precedes_food = phrase.find_next().has_tag(*FOOD_WORD_TAGS, Tag.UNKNOWN)
-    is_attributive = precedes_food and not is_predicate and previous.key != "too"
-
-    is_one_word = phrase.end - phrase.start == 1
-    if (
-        phrase.has_tag(Tag.GOOD_QUALITY)
-        and is_one_word
-        and is_attributive
-        and previous.key == "the"
-    ):
-        return Role.MODIFIER
-    if phrase.has_tag(*FUNCTION_WORD_TAGS, *OPINION_TAGS, Tag.PERSON):
-        is_noun = follows_determiner and phrase.find_next().has_tag(Tag.COPULA)
-        is_food_word = phrase.has_tag(*FOOD_WORD_TAGS) and (is_attributive or is_noun)
-        if not is_food_word:
-            return Role.NONE
-    if phrase.has_tag(*FOOD_HEAD_TAGS):
-        is_verb = phrase.has_tag(Tag.VERB) and previous.has_tag(Tag.SUBJECT_PRONOUN)
-        return Role.NONE if is_verb else Role.HEAD
-    if phrase.has_tag(Tag.FOOD_MODIFIER, Tag.NAME_CONNECTOR) and is_attributive:
-        return Role.MODIFIER
-    if phrase.has_tag(Tag.FLAVORING, Tag.COMPONENT):
-        return Role.PART
-    if phrase.has_tag(Tag.FOOD_MODIFIER) and phrase.find_next().has_tag(Tag.COPULA):
-        # The modifier stands for the dish: "the Hawaiian was", "the veggie supreme was".
-        is_name = follows_determiner or previous.has_tag(*FOOD_WORD_TAGS)
-        return Role.UNKNOWN if is_name else Role.NONE
-    is_verb = phrase.has_tag(Tag.VERB) and not follows_determiner
-    if is_verb and not phrase.find_next().has_tag(Tag.COPULA):
-        return Role.NONE
-    if phrase.has_tag(*TOPIC_TAGS):
-        return Role.TOPIC
-    if phrase.has_tag(Tag.UNKNOWN):
-        is_verb = previous.has_tag(Tag.SUBJECT_PRONOUN, Tag.NEGATION) or previous.key == "to"
-        return Role.NONE if is_predicate or is_verb or previous.key == "too" else Role.UNKNOWN
-    if phrase.has_tag(Tag.VERB, Tag.GIVEN_NAME) and follows_determiner and precedes_food:
-        return Role.MODIFIER
-    if phrase.has_tag(Tag.NOUN, Tag.VENUE):
-        return Role.NOUN if follows_determiner else Role.TOPIC
-    return Role.NONE
-
-
 def _continues_run(transcript: Transcript, run: Run, phrase: Phrase, role: Role) -> bool:
     last, last_role = run[-1]
-    if phrase.boundary or len(run) >= MAX_RUN_LENGTH or Role.NONE in (role, last_role):
+    if phrase.boundary or len(run) >= MAX_RUN_LENGTH:
         return False
-    if last_role is Role.TOPIC:
+    if role is Role.NONE or last_role in (Role.NONE, Role.TOPIC):
         return False
     if role in (Role.TOPIC, Role.NOUN):
         is_compound = phrase.has_tag(Tag.GENERIC_VENUE, Tag.SERVING, Tag.WHOLE_MEAL)
         return last_role in (Role.MODIFIER, Role.NOUN) or (is_compound and not is_plural(last.key))
     heads = [member for member, member_role in run if member_role is Role.HEAD]
-    if (
-        not heads
-        or role is Role.UNKNOWN
-        or phrase.key in SAUCE_WORDS
-        or phrase.has_tag(Tag.NAME_CONNECTOR)
-    ):
+    if not heads or last_role is Role.MODIFIER:
         return True
-    return last_role is Role.MODIFIER or not _starts_next_dish(transcript, heads[-1], phrase)
+    is_name_tail = phrase.has_tag(Tag.UNKNOWN, Tag.NAME_CONNECTOR) or phrase.key in SAUCE_WORDS
+    return is_name_tail or not _starts_next_dish(transcript, heads[-1], phrase)
 
 
 def _starts_next_dish(transcript: Transcript, head: Phrase, phrase: Phrase) -> bool:
     """Separate dishes that were listed without a pause: "pad thai green curry"."""
     if is_plural(head.key):
         return True
-    is_one_word = phrase.end - phrase.start == 1
     if not head.has_tag(Tag.DISH) or phrase.has_tag(Tag.DISH_FORM, Tag.COMPONENT):
         return False
-    if transcript.has_word_tag(head.end - 1, Tag.DISH_FORM):
-        return True
-    if head.end - head.start > 1:
-        return not (is_one_word and phrase.has_tag(Tag.DISH))
-    return False
+    is_variety = phrase.has_tag(Tag.DISH) and phrase.is_one_word  # "chicken tikka [biryani]"
+    is_complete = not head.is_one_word and not is_variety
+    return is_complete or transcript.has_word_tag(head.end - 1, Tag.DISH_FORM)
 
 
 def _joins_ingredients(run: Run, phrase: Phrase) -> bool:
@@ -188,7 +117,7 @@ def _remove_trailing_word(run: Run) -> Run:
 def _classify_run(run: Run) -> frozenset[Tag]:
     last, last_role = run[-1]
     roles = {role for _, role in run}
-    if last.has_tag(Tag.SERVING) and not roles.isdisjoint({Role.HEAD, Role.PART}):
+    if last.has_tag(Tag.SERVING) and any(role in (Role.HEAD, Role.PART) for _, role in run[:-1]):
         return frozenset({Tag.DISH_MENTION})
     if last_role in (Role.TOPIC, Role.NOUN):
         return frozenset({Tag.TOPIC_MENTION}) | (last.tags & KEPT_TOPIC_TAGS)

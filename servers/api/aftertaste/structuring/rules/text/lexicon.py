@@ -2,8 +2,8 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 
-from aftertaste.structuring.rules.tags import WORD_CLASS_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Token, split_keys
+from aftertaste.structuring.rules.text.tags import WORD_CLASS_TAGS, Tag
+from aftertaste.structuring.rules.text.tokenizer import Token, split_keys
 from aftertaste.structuring.word_lists import DATA_DIRECTORY, read_dish_names, read_sections
 
 Keys = tuple[str, ...]

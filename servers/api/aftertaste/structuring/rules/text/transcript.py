@@ -5,9 +5,9 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
 
-from aftertaste.structuring.rules.lexicon import PhraseIndex
-from aftertaste.structuring.rules.tags import WORD_CLASS_TAGS, Tag
-from aftertaste.structuring.rules.tokenizer import Boundary, Token, tokenize_text
+from aftertaste.structuring.rules.text.lexicon import PhraseIndex
+from aftertaste.structuring.rules.text.tags import WORD_CLASS_TAGS, Tag
+from aftertaste.structuring.rules.text.tokenizer import Boundary, Token, tokenize_text
 
 OUTSIDE_TOKEN = Token(key="", text="", start_offset=0, end_offset=0, boundary=Boundary.SENTENCE)
 # Endings that give the class of a word that is in no list.
@@ -27,8 +27,9 @@ class Span:
     start: int
     end: int
 
-    def overlaps(self, other: "Span") -> bool:
-        return self.start < other.end and other.start < self.end
+    @property
+    def indexes(self) -> range:
+        return range(self.start, self.end)
 
 
 class Transcript:
@@ -62,6 +63,11 @@ class Transcript:
             gap = self.text[previous.end_offset : token.start_offset]
             parts += [" " if any(map(str.isalnum, gap)) else gap, token.text]
         return " ".join("".join(parts).split())
+
+    def get_name(self, start: int, end: int) -> str:
+        """Return `get_text` without a final "'s"."""
+        text = self.get_text(start, end)
+        return text[: -len("'s")] if self.tokens[end - 1].is_possessive else text
 
     def get_tags(self, start: int, end: int) -> frozenset[Tag]:
         return self._tags_by_start[start].get(end, frozenset())

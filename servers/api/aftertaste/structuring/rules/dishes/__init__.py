@@ -1,0 +1,1 @@
+"""Finds the dishes that were eaten."""

@@ -1,0 +1,1 @@
+"""Finds opinions and turns them into a verdict for each dish."""

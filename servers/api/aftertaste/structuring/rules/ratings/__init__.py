@@ -1,0 +1,1 @@
+"""Finds the rating of the visit and those of single dishes."""

@@ -1,0 +1,1 @@
+"""Finds the restaurant's name."""

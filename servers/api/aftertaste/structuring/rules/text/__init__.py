@@ -1,0 +1,1 @@
+"""Tokens, the lexicon and phrases, on which every later stage works."""
