@@ -15,6 +15,10 @@ def build_name_key(name: str) -> str:
     Marks of other scripts are kept, because they distinguish words. A name without a letter or
     a digit keeps its lowercased self.
     """
+    # Most names take this path, which matters for a context with thousands of dishes.
+    if name.isascii() and name.replace(" ", "").isalnum():
+        return " ".join(name.lower().split())
+
     kept_characters: list[str] = []
     for character in unicodedata.normalize("NFKD", name).lower().translate(LATIN_REPLACEMENTS):
         category = unicodedata.category(character)

@@ -60,5 +60,10 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_server(database_url) as connection:
-            statement = sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
-            connection.execute(statement)
+            # WITH (FORCE) fails for an ordinary role while autovacuum is in the database.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))
