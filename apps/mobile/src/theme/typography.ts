@@ -32,7 +32,7 @@ export const textPresets = {
   barAction: definePreset(fonts.medium, 17, 22, 1.4),
   barTitle: definePreset(fonts.semibold, 17, 21, 1.4),
   tabTitle: definePreset(fonts.semibold, 15, 21, 1.6),
-  barCaption: definePreset(fonts.semibold, 13, 18, 1.4),
+  barCaption: definePreset(fonts.semibold, 13, 17, 1.4),
   tabLabel: definePreset(fonts.medium, 11, 14, 1.1),
 };
 
