@@ -13,6 +13,8 @@ from aftertaste.structuring.rules.text.tokenizer import Boundary
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 OPENING_WORD_COUNT = 12
+# Words after an opening such as "we had dinner at the" are a name even if they are common ones.
+MAX_INTRODUCTION_LENGTH = 6
 COMMON_NOUN_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.PERSON, *TIME_TAGS)
 GENERIC_WORD_TAGS = (Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER, Tag.ADJECTIVE)
 COMMENT_TAGS = (Tag.REMARK, Tag.WHOLE_MEAL, Tag.ASPECT, *OPINION_TAGS)
@@ -90,6 +92,8 @@ def is_ordinary_speech(transcript: Transcript, span: Span) -> bool:
         is_name = transcript.has_word_tag(first, Tag.UNKNOWN, Tag.GIVEN_NAME)
         is_emblem = has_article and transcript.has_word_tag(first, Tag.NOUN)  # "the anchor"
         return not (is_name or is_emblem or transcript.tokens[first].is_possessive)
+    if has_cue and first <= MAX_INTRODUCTION_LENGTH and not _is_generic_venue(transcript, span):
+        return False
     if _is_comment(transcript, span):
         return True
     if transcript.has_word_tag(last, Tag.VENUE):
@@ -104,6 +108,16 @@ def is_ordinary_speech(transcript: Transcript, span: Span) -> bool:
         is_occasion = not has_cue and transcript.has_word_tag(first, Tag.TOPIC)  # "work trip"
         return has_article or is_time or is_occasion
     return transcript.has_word_tag(last, *FUNCTION_WORD_TAGS, Tag.ADJECTIVE)
+
+
+def _is_generic_venue(transcript: Transcript, span: Span) -> bool:
+    """Recognize "the new place", "the corner table" and "(at) eight party (of five)"."""
+    first, last = span.indexes[0], span.indexes[-1]
+    is_count = transcript.has_word_tag(first, Tag.NUMBER) and transcript.has_word_tag(
+        last, Tag.TOPIC
+    )
+    is_seating = Tag.DINE_IN in transcript.get_tags(span.start, span.end)
+    return is_count or is_seating or transcript.has_word_tag(last, Tag.UNNAMED_VENUE)
 
 
 def _is_comment(transcript: Transcript, span: Span) -> bool:

@@ -107,6 +107,7 @@ class Tag(StrEnum):
     GENERIC_VENUE = auto()
     NOT_RESTAURANT = auto()
     STREET = auto()
+    UNNAMED_VENUE = auto()
 
     # visit_cues.txt
     TAKEAWAY = auto()
