@@ -7,6 +7,11 @@ import { Icon } from './Icon';
 
 const { style: captionStyle, maxScale } = textPresets.caption;
 
+/** Uses no-break spaces, so that "3 reviews" and "9 January" stay on one line. */
+function joinNumbersToWords(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
 /** A grey line of details, led by the icon of a restaurant's kind or a review's mode. */
 export function KindCaption({ kind, text }: { kind: RestaurantKind; text: string }) {
   const { fontScale } = useWindowDimensions();
@@ -17,7 +22,7 @@ export function KindCaption({ kind, text }: { kind: RestaurantKind; text: string
         <Icon name={kind} size={11} color="textSecondary" maxScale={2} />
       </View>
       <AppText preset="caption" color="textSecondary" style={styles.text}>
-        {text}
+        {joinNumbersToWords(text)}
       </AppText>
     </View>
   );

@@ -18,6 +18,7 @@ export function BarButton({ label, onPress, isBack = false }: BarButtonProps) {
       onPress={onPress}
       preset="barAction"
       icon={isBack ? 'back' : undefined}
+      style={!isBack && styles.trailingSide}
     />
   );
 }

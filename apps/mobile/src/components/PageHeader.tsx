@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE + 2 * spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    rowGap: spacing.xs,
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',

@@ -4,17 +4,19 @@ import { Icon } from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-/** Five read-only stars, filled to the nearest whole `rating`. */
+/** Five read-only stars, filled up to `rating`, which can be fractional. */
 export function StarRow({ rating, size = 14 }: { rating: number; size?: number }) {
   return (
     <View accessible role="img" aria-label={`${rating} out of 5 stars`} style={styles.row}>
       {STAR_VALUES.map((value) => (
-        <Icon
-          key={value}
-          name="star"
-          size={size}
-          color={value <= Math.round(rating) ? 'star' : 'starEmpty'}
-        />
+        <View key={value}>
+          <Icon name="star" size={size} color={value <= rating ? 'star' : 'starEmpty'} />
+          {value > rating && value - 1 < rating && (
+            <View style={[styles.partialStar, { width: `${100 * (rating % 1)}%` }]}>
+              <Icon name="star" size={size} color="star" />
+            </View>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -22,4 +24,5 @@ export function StarRow({ rating, size = 14 }: { rating: number; size?: number }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 1 },
+  partialStar: { position: 'absolute', flexDirection: 'row', overflow: 'hidden' },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -18,13 +18,33 @@ export interface SwipeAction {
 interface SwipeableRowProps {
   /** Each must also be reachable without swiping. */
   actions: readonly SwipeAction[];
-  children: ReactNode;
+  /** The row closes when this changes. A recycled list row passes its item's id. */
+  resetKey?: string;
+  /** Pressable content uses `isOpen` to ignore the touch that swipes or closes the row. */
+  children: ReactNode | ((isOpen: boolean) => ReactNode);
 }
 
+/** The row that was opened last. It closes when another one opens. */
+let lastOpenedRow: SwipeableMethods | null = null;
+
 /** A row that reveals `actions` when it is swiped to the left. */
-export function SwipeableRow({ actions, children }: SwipeableRowProps) {
+export function SwipeableRow({ actions, resetKey, children }: SwipeableRowProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const rowRef = useRef<SwipeableMethods>(null);
+
+  useLayoutEffect(() => {
+    rowRef.current?.reset();
+    setIsOpen(false);
+  }, [resetKey]);
+
+  function handleOpen() {
+    if (lastOpenedRow !== rowRef.current) {
+      lastOpenedRow?.close();
+    }
+    lastOpenedRow = rowRef.current;
+    setIsOpen(true);
+  }
 
   const renderActions = (_progress: unknown, _translation: unknown, row: SwipeableMethods) => (
     <View aria-hidden={!isOpen} style={styles.actions}>
@@ -54,13 +74,14 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps) {
 
   return (
     <Swipeable
+      ref={rowRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={handleOpen}
       onSwipeableWillClose={() => setIsOpen(false)}
       childrenContainerStyle={styles.content}
     >
-      {children}
+      {typeof children === 'function' ? children(isOpen) : children}
     </Swipeable>
   );
 }

@@ -7,7 +7,7 @@ import { StateView } from '../components/StateView';
 import { useRestaurantCounts } from '../hooks/restaurants';
 import { useSettings } from '../hooks/settings';
 import type { TabScreenProps } from '../navigation/routes';
-import { spacing, useIsLargeText } from '../theme';
+import { MIN_TOUCH_SIZE, spacing, useIsLargeText } from '../theme';
 import { HomeBanners } from './Home/HomeBanners';
 import { HomeHeader } from './Home/HomeHeader';
 import { RestaurantList } from './Home/RestaurantList';
@@ -54,7 +54,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           message="Say where you ate, what was good and what to skip. It takes a few seconds."
         />
       ) : (
-        <QueryFallback query={countsQuery} />
+        <View style={styles.fallback}>
+          <QueryFallback query={countsQuery} />
+        </View>
       )}
     </ScreenLayout>
   );
@@ -63,4 +65,6 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
   recordButton: { flex: 1 },
+  // Leaves room for the filter chips, so that the rows appear where their placeholders were.
+  fallback: { flexGrow: 1, paddingTop: MIN_TOUCH_SIZE },
 });

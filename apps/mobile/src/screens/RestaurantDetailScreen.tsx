@@ -8,9 +8,9 @@ import { IconButton } from '../components/IconButton';
 import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
-import type { RestaurantListing } from '../domain/types';
 import { useRestaurant } from '../hooks/restaurants';
 import type { StackScreenProps } from '../navigation/routes';
+import { MISSING_RESTAURANT_TEXT } from './RestaurantDetail/missingRestaurantText';
 import { RestaurantHeader } from './RestaurantDetail/RestaurantHeader';
 import { buildManagementMenu, buildReviewMenu } from './RestaurantDetail/restaurantMenus';
 import { RestaurantTabList } from './RestaurantDetail/RestaurantTabList';
@@ -22,26 +22,12 @@ export function RestaurantDetailScreen({
 }: StackScreenProps<'RestaurantDetail'>) {
   const restaurantQuery = useRestaurant(route.params.restaurantId);
   const restaurant = restaurantQuery.data;
-  const actions = useRestaurantActions();
+  const actions = useRestaurantActions(navigation.goBack);
   const [openMenu, setOpenMenu] = useState<'review' | 'management' | null>(null);
   const [isNameHidden, setIsNameHidden] = useState(false);
 
   if (!restaurant) {
-    return (
-      <MissingRecordScreen
-        query={restaurantQuery}
-        title="This restaurant is gone"
-        message="It was deleted, or merged into another one."
-      />
-    );
-  }
-
-  async function deleteAndLeave(target: RestaurantListing): Promise<boolean> {
-    const isDeleted = await actions.deleteRestaurant(target);
-    if (isDeleted) {
-      navigation.goBack();
-    }
-    return isDeleted;
+    return <MissingRecordScreen query={restaurantQuery} {...MISSING_RESTAURANT_TEXT} />;
   }
 
   const hasReviews = restaurant.reviewCount > 0;
@@ -51,7 +37,7 @@ export function RestaurantDetailScreen({
       contentStyle={styles.emptyContent}
       header={
         <DetailBar
-          title={hasReviews && isNameHidden ? restaurant.name : undefined}
+          title={isNameHidden ? restaurant.name : undefined}
           trailing={
             <View style={styles.menuButton}>
               <IconButton
@@ -91,10 +77,7 @@ export function RestaurantDetailScreen({
       {openMenu === 'management' && (
         <ActionSheet
           title={restaurant.name}
-          actions={buildManagementMenu(restaurant, {
-            ...actions,
-            deleteRestaurant: deleteAndLeave,
-          })}
+          actions={buildManagementMenu(restaurant, actions)}
           onClose={() => setOpenMenu(null)}
         />
       )}

@@ -36,10 +36,11 @@ export function ReviewDetailScreen({ navigation, route }: StackScreenProps<'Revi
     if (!isConfirmed) {
       return;
     }
+    // The screen closes first, so that it does not show the review as missing.
+    navigation.goBack();
     try {
       await deleteReview.mutateAsync(reviewId);
       AccessibilityInfo.announceForAccessibility('Review deleted');
-      navigation.goBack();
     } catch {
       await dialogs.showMessage('Couldn’t delete this review', 'Try again.');
     }
@@ -84,7 +85,6 @@ export function ReviewDetailScreen({ navigation, route }: StackScreenProps<'Revi
         label="Delete review"
         icon="delete"
         variant="destructive"
-        isBusy={deleteReview.isPending}
         onPress={() => void confirmDeletion(review)}
         style={styles.deleteButton}
       />

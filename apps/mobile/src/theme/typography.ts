@@ -31,7 +31,7 @@ export const textPresets = {
   button: definePreset(fonts.semibold, 17, 23, 1.6),
   barAction: definePreset(fonts.medium, 17, 22, 1.4),
   barTitle: definePreset(fonts.semibold, 17, 21, 1.4),
-  tabTitle: definePreset(fonts.semibold, 15, 21, 1.6),
+  tabTitle: definePreset(fonts.semibold, 15, 20, 1.4),
   barCaption: definePreset(fonts.semibold, 13, 17, 1.4),
   tabLabel: definePreset(fonts.medium, 11, 14, 1.1),
 };

@@ -10,10 +10,11 @@ import { KindCaption } from '../../components/KindCaption';
 import { joinDetails, kindLabels, verdictLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
+import { SwipeableRow } from '../../components/SwipeableRow';
 import { formatVisitDate } from '../../domain/dates';
 import type { RestaurantListing } from '../../domain/types';
 import { spacing, useIsLargeText } from '../../theme';
-import { buildRestaurantMenu } from '../RestaurantDetail/restaurantMenus';
+import { buildRestaurantMenu, buildSwipeActions } from '../RestaurantDetail/restaurantMenus';
 import type { RestaurantActions } from '../RestaurantDetail/useRestaurantActions';
 
 interface RestaurantRowProps {
@@ -44,37 +45,47 @@ export const RestaurantRow = memo(function RestaurantRow({
     ...topDishes.map((dish) => `${verdictLabels[dish.verdict]} ${dish.name}`),
   ];
 
+  const content = (
+    <>
+      {!isLargeText && <MonogramTile name={name} isMuted={closed} />}
+      <View style={styles.text}>
+        <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
+          <View style={styles.name}>
+            <AppText preset="rowTitle" color={closed ? 'textSecondary' : 'text'}>
+              {name}
+            </AppText>
+            {closed && <Badge label="Closed" />}
+          </View>
+          {averageRating !== null && <AverageRatingLabel averageRating={averageRating} />}
+        </View>
+        <KindCaption kind={kind} text={details} />
+        {topDishes.length > 0 && (
+          <View style={styles.dishes}>
+            <DishBadges dishes={topDishes} />
+          </View>
+        )}
+      </View>
+    </>
+  );
+
   return (
     <>
-      <PressableArea
-        label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => actions.openRestaurant(restaurant)}
-        onLongPress={() => onOpenMenu(restaurant)}
-        accessibilityActions={menu.map(({ title }) => ({ name: title, label: title }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          menu.find(({ title }) => title === nativeEvent.actionName)?.onPress()
-        }
-        style={styles.row}
-      >
-        {!isLargeText && <MonogramTile name={name} isMuted={closed} />}
-        <View style={styles.text}>
-          <View style={isLargeText ? styles.stackedTitleLine : styles.titleLine}>
-            <View style={styles.name}>
-              <AppText preset="rowTitle" color={closed ? 'textSecondary' : 'text'}>
-                {name}
-              </AppText>
-              {closed && <Badge label="Closed" />}
-            </View>
-            {averageRating !== null && <AverageRatingLabel averageRating={averageRating} />}
-          </View>
-          <KindCaption kind={kind} text={details} />
-          {topDishes.length > 0 && (
-            <View style={styles.dishes}>
-              <DishBadges dishes={topDishes} />
-            </View>
-          )}
-        </View>
-      </PressableArea>
+      <SwipeableRow actions={buildSwipeActions(restaurant, actions)} resetKey={restaurant.id}>
+        {(isOpen) => (
+          <PressableArea
+            label={labelParts.filter(Boolean).join(', ')}
+            onPress={isOpen ? undefined : () => actions.openRestaurant(restaurant)}
+            onLongPress={isOpen ? undefined : () => onOpenMenu(restaurant)}
+            accessibilityActions={menu.map(({ title }) => ({ name: title, label: title }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              menu.find(({ title }) => title === nativeEvent.actionName)?.onPress()
+            }
+            style={styles.row}
+          >
+            {content}
+          </PressableArea>
+        )}
+      </SwipeableRow>
       <Divider style={styles.divider} />
     </>
   );
@@ -92,9 +103,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
-  stackedTitleLine: { gap: 3 },
+  wrappingLine: { flexWrap: 'wrap' },
   name: {
     flexShrink: 1,
     flexDirection: 'row',

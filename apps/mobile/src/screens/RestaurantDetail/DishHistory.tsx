@@ -9,7 +9,7 @@ import { PressableArea } from '../../components/PressableArea';
 import { QueryFallback } from '../../components/QueryFallback';
 import { formatVisitDate } from '../../domain/dates';
 import type { DishSummary, Review } from '../../domain/types';
-import { useReviewList } from '../../hooks/reviews';
+import type { useReviewList } from '../../hooks/reviews';
 import { spacing } from '../../theme';
 import { describeDish } from './tabs/DishRow';
 import { VerdictBar } from './tabs/VerdictBar';
@@ -17,7 +17,8 @@ import { VerdictBar } from './tabs/VerdictBar';
 const MAX_ENTRY_COUNT = 5;
 
 interface DishHistoryProps {
-  restaurantId: string;
+  /** The reviews that have this dish. */
+  reviewsQuery: ReturnType<typeof useReviewList>;
   dish: DishSummary;
   onRename: () => void;
   /** Runs before another screen opens. */
@@ -25,9 +26,8 @@ interface DishHistoryProps {
 }
 
 /** The latest times that one dish was ordered. Each opens its review. */
-export function DishHistory({ restaurantId, dish, onRename, onLeave }: DishHistoryProps) {
+export function DishHistory({ reviewsQuery, dish, onRename, onLeave }: DishHistoryProps) {
   const navigation = useNavigation();
-  const reviewsQuery = useReviewList({ restaurantId, dishKey: dish.nameKey });
 
   function renderEntry(review: Review) {
     const entry = review.dishes.find(({ nameKey }) => nameKey === dish.nameKey);

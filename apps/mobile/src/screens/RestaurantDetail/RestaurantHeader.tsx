@@ -27,7 +27,7 @@ export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing
         <KindCaption
           kind={kind}
           text={joinDetails([
-            kind === 'both' ? 'Dine-in and takeaway' : kindLabels[kind],
+            kindLabels[kind],
             area,
             reviewCount > 0 && formatCount(reviewCount, 'review'),
           ])}

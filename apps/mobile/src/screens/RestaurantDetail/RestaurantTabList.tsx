@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryFallback } from '../../components/QueryFallback';
@@ -35,6 +35,8 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
   const [openDishKey, setOpenDishKey] = useState<string | null>(null);
   const { items, dishes, loadMoreItems } = useTabItems(restaurant.id, tab, selection);
   const openDish = dishes?.find((dish) => dish.nameKey === openDishKey);
+
+  useEffect(() => () => onNameHiddenChange(false), [onNameHiddenChange]);
 
   function selectTab(nextTab: DetailTab) {
     setTab(nextTab);

@@ -1,4 +1,5 @@
 import type { SheetAction } from '../../components/ActionSheet';
+import type { SwipeAction } from '../../components/SwipeableRow';
 import type { RestaurantListing } from '../../domain/types';
 import type { RestaurantActions } from './useRestaurantActions';
 
@@ -41,4 +42,23 @@ export function buildRestaurantMenu(
   actions: RestaurantActions,
 ): SheetAction[] {
   return [...buildReviewMenu(restaurant, actions), ...buildManagementMenu(restaurant, actions)];
+}
+
+export function buildSwipeActions(
+  restaurant: RestaurantListing,
+  actions: RestaurantActions,
+): SwipeAction[] {
+  return [
+    {
+      label: restaurant.closed ? 'Reopen' : 'Mark closed',
+      icon: restaurant.closed ? 'both' : 'closed',
+      onPress: () => void actions.toggleClosed(restaurant),
+    },
+    {
+      label: 'Delete',
+      icon: 'delete',
+      isDestructive: true,
+      onPress: () => void actions.deleteRestaurant(restaurant),
+    },
+  ];
 }

@@ -15,8 +15,11 @@ function describeDeletion({ reviewCount }: RestaurantListing): string {
     : `This also deletes its ${formatCount(reviewCount, 'review')}. It can’t be undone.`;
 }
 
-/** What a diner can do with a restaurant, on Home and on Restaurant Detail. The result is stable. */
-export function useRestaurantActions() {
+/**
+ * What a diner can do with a restaurant, on Home and on Restaurant Detail. The result is stable.
+ * `onDeletionConfirmed` runs before the deletion, so that a screen can close while it has data.
+ */
+export function useRestaurantActions(onDeletionConfirmed?: () => void) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { mutateAsync: setClosed } = useSetRestaurantClosed();
@@ -51,8 +54,7 @@ export function useRestaurantActions() {
         }
       },
 
-      /** Asks first, and resolves with whether the restaurant was deleted. */
-      async deleteRestaurant(restaurant: RestaurantListing): Promise<boolean> {
+      async deleteRestaurant(restaurant: RestaurantListing): Promise<void> {
         const isConfirmed = await dialogs.requestConfirmation({
           title: `Delete ${restaurant.name}?`,
           message: describeDeletion(restaurant),
@@ -61,18 +63,17 @@ export function useRestaurantActions() {
           isDestructive: true,
         });
         if (!isConfirmed) {
-          return false;
+          return;
         }
+        onDeletionConfirmed?.();
         try {
           await deleteById(restaurant.id);
           AccessibilityInfo.announceForAccessibility(`${restaurant.name} is deleted`);
-          return true;
         } catch {
           await dialogs.showMessage(`Couldn’t delete ${restaurant.name}`, 'Try again.');
-          return false;
         }
       },
     }),
-    [navigation, dialogs, setClosed, deleteById],
+    [navigation, dialogs, setClosed, deleteById, onDeletionConfirmed],
   );
 }

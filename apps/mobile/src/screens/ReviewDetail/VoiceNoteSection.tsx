@@ -1,32 +1,43 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { AudioPlayer } from '../../components/AudioPlayer';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { Review } from '../../domain/types';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 export function VoiceNoteSection({ review: { audioPath, transcript } }: { review: Review }) {
-  const styles = useStyles();
   return (
     <View style={styles.section}>
       <SectionHeading>What you said</SectionHeading>
-      {audioPath !== null && <AudioPlayer audioPath={audioPath} />}
-      {transcript !== null && (
-        <View style={styles.transcript}>
-          <AppText selectable>{transcript}</AppText>
-        </View>
-      )}
-      {audioPath === null && (
-        <AppText preset="caption" color="textSecondary">
-          The recording is on the phone that made it.
-        </AppText>
-      )}
+      <Card style={styles.card}>
+        {audioPath === null ? (
+          <View style={styles.remoteNote}>
+            <Icon name="microphone" color="iconMuted" />
+            <AppText preset="caption" color="textSecondary" style={styles.remoteText}>
+              The recording is on the phone that made it.
+            </AppText>
+          </View>
+        ) : (
+          <AudioPlayer audioPath={audioPath} />
+        )}
+        {transcript !== null && (
+          <>
+            <Divider />
+            <AppText selectable>{transcript}</AppText>
+          </>
+        )}
+      </Card>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  section: { gap: spacing.md },
-  transcript: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.border },
-}));
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  card: { gap: spacing.md },
+  remoteNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  remoteText: { flex: 1 },
+});
