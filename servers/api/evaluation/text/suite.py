@@ -14,6 +14,7 @@ from evaluation.scoring import (
 from evaluation.suite_options import SuiteOptions
 from evaluation.text.cases import load_shared_spoken_cases, load_spoken_cases, load_written_cases
 
+PUNCTUATION_PATTERN = r'[.,;:!?"“”()…—–-]'
 COLUMN_TITLES = ("cases", "restaurant", "rating", "dish F1", "no edit", "mode", "for whom")
 
 
@@ -38,9 +39,13 @@ def run_suite(options: SuiteOptions) -> None:
     print("\n".join(rows))
 
 
+def strip_punctuation(text: str) -> str:
+    """Return `text` as a recognizer writes it: lower case, with apostrophes only."""
+    return " ".join(re.sub(PUNCTUATION_PATTERN, " ", text).lower().split())
+
+
 def remove_punctuation(case: ReviewCase) -> ReviewCase:
-    """Return `case` as a recognizer writes it: lower case, with apostrophes only."""
-    return case.model_copy(update={"text": " ".join(re.findall(r"[\w'’]+", case.text.lower()))})
+    return case.model_copy(update={"text": strip_punctuation(case.text)})
 
 
 def _score_cases(

@@ -12,8 +12,9 @@ from aftertaste.structuring.rules.text.lexicon import PhraseIndex, index_known_d
 from aftertaste.structuring.rules.text.phrases import split_phrases
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.rules.text.transcript import Transcript
-from aftertaste.structuring.rules.visit import MODE_CUES, find_for_whom, find_kind, find_mode
-from aftertaste.structuring.rules.visit_date import find_visit_date
+from aftertaste.structuring.rules.visit.day import find_visit_date
+from aftertaste.structuring.rules.visit.mode import MODE_CUES, find_kind, find_mode
+from aftertaste.structuring.rules.visit.people import find_for_whom
 from aftertaste.structuring.schemas import StructureRequest
 
 
@@ -38,7 +39,7 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
     rating = assign_ratings(transcript, phrases, rating_mentions, mentions.dishes)
     distinct_dishes = list(dict.fromkeys(mentions.dishes.values()))
     dishes = judge_dishes(distinct_dishes, attachment.meal_opinions, rating)
-    mode = find_mode(transcript, name_spans)
+    mode = find_mode(transcript, name_spans[0] if name_spans else None)
 
     has_meal_cue = any(transcript.get_spans(tag) for tag in MODE_CUES)
     has_opinion = bool(attachment.meal_opinions or attachment.topic_opinions)

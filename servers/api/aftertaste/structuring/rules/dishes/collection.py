@@ -12,7 +12,7 @@ from aftertaste.structuring.rules.dishes.status import (
 )
 from aftertaste.structuring.rules.opinions.reading import Opinion
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.text.syntax import find_listed_before, is_subject
+from aftertaste.structuring.rules.text.syntax import find_governor, find_listed_before, is_subject
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.rules.text.tokenizer import Boundary
 from aftertaste.structuring.rules.text.transcript import Transcript
@@ -83,7 +83,8 @@ def _find_or_create_dish(
 ) -> Dish:
     """Resolve a shortened name to the earlier dish: "the pho" after "the beef pho"."""
     words = [key.removesuffix("s") for key in mention.key.split()]
-    sibling = find_listed_before(mention)
+    # "The fried rice and the rice" are two dishes.
+    sibling = find_listed_before(mention) if find_governor(mention).has_tag(Tag.AND) else NO_PHRASE
     for dish in reversed(dishes_by_word[words[-1]][-MAX_COMPARED_DISH_COUNT:]):
         if dish.words.issuperset(words) and dish.mentions[-1] is not sibling:
             return dish
@@ -96,4 +97,5 @@ def _find_or_create_dish(
 def _format_name(transcript: Transcript, mention: Phrase, word_count: int) -> str:
     """Quote the name, without the capital of a sentence or the verb in "the soup's great"."""
     name = transcript.get_name(mention.start, mention.start + word_count)
-    return name.lower() if mention.boundary == Boundary.SENTENCE and name[1:].islower() else name
+    starts_sentence = transcript.tokens[mention.start].boundary == Boundary.SENTENCE
+    return name.lower() if starts_sentence and name[1:].islower() else name

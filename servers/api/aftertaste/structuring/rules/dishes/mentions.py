@@ -39,7 +39,7 @@ def _continues_run(transcript: Transcript, run: Run, phrase: Phrase, role: Role)
     if role is Role.NONE or last_role in (Role.NONE, Role.TOPIC):
         return False
     if role in (Role.TOPIC, Role.NOUN):
-        is_compound = phrase.has_tag(Tag.GENERIC_VENUE, Tag.SERVING, Tag.WHOLE_MEAL)
+        is_compound = phrase.has_tag(Tag.GENERIC_VENUE, Tag.SERVING)
         return last_role in (Role.MODIFIER, Role.NOUN) or (is_compound and not is_plural(last.key))
     heads = [member for member, member_role in run if member_role is Role.HEAD]
     if not heads or last_role is Role.MODIFIER:

@@ -74,6 +74,8 @@ class _Walker:
             self._unjudged_mentions.append(mention)
             self._imply_opinion(mention)
             self._focus = self._last_dish_mention = mention
+        elif mention in self._mentions.accompaniments:
+            return
         elif mention.has_tag(Tag.COMPONENT_MENTION):
             if takes_focus(mention) and self._focus not in self._mentions.absent:
                 self._focus = self._last_dish_mention

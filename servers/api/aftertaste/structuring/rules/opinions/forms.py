@@ -12,6 +12,7 @@ from aftertaste.structuring.rules.text.tags import (
 from aftertaste.structuring.rules.text.tokenizer import Boundary
 
 FAULT_PREFIXES = ("over", "under")
+NOUN_SUFFIXES = ("try", "ity", "ory", "ary", "ay", "sy")
 DESCRIPTIVE_TAGS = (Tag.ADJECTIVE, Tag.FOOD_MODIFIER, Tag.UNKNOWN, *QUALITY_TAGS)
 PRAISE_TAGS = (Tag.LIKED, Tag.SUPERLATIVE, Tag.GOOD_QUALITY)
 TAG_BY_ANSWER = {"yes": Tag.LIKED, "no": Tag.DISLIKED}
@@ -88,7 +89,11 @@ def _is_unlisted_fault(phrase: Phrase) -> bool:
     has_fault_affix = (
         phrase.key.startswith(FAULT_PREFIXES)
         or phrase.key.endswith("less")
-        or (phrase.has_tag(Tag.UNKNOWN) and phrase.key.endswith("y"))
+        or (
+            phrase.has_tag(Tag.UNKNOWN)
+            and phrase.key.endswith("y")
+            and not phrase.key.endswith(NOUN_SUFFIXES)
+        )
     )
     return has_fault_affix and _is_predicate(phrase)
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Iterator, Sequence
 
 from aftertaste.structuring.rules.text.tags import WORD_CLASS_TAGS, Tag
-from aftertaste.structuring.rules.text.tokenizer import Token, split_keys
+from aftertaste.structuring.rules.text.tokenizer import Boundary, Token, split_keys
 from aftertaste.structuring.word_lists import DATA_DIRECTORY, read_dish_names, read_sections
 
 Keys = tuple[str, ...]
@@ -39,13 +39,20 @@ class PhraseIndex:
     def match_phrases(
         self, tokens: Sequence[Token], start: int
     ) -> Iterator[tuple[int, frozenset[Tag]]]:
-        """Yield the end and the tags of each phrase at `start`. None crosses punctuation."""
+        """Yield the end and the tags of each phrase at `start`.
+
+        Only a correction ("no, wait") continues across a comma.
+        """
         keys: Keys = ()
+        has_comma = False
         for index in range(start, len(tokens)):
-            if index > start and tokens[index].boundary:
+            boundary = tokens[index].boundary if index > start else Boundary.NONE
+            if boundary == Boundary.SENTENCE:
                 return
+            has_comma |= boundary == Boundary.COMMA
             keys += (tokens[index].key,)
-            if tags := self.get_tags(keys):
+            tags = self.get_tags(keys)
+            if tags := (tags & {Tag.STRONG_CORRECTION} if has_comma else tags):
                 yield index + 1, tags
             if keys not in self._prefixes:
                 return

@@ -1,0 +1,1 @@
+"""Finds how, when and for whom the meal was eaten."""

@@ -1,0 +1,93 @@
+"""Which restaurant a note is about."""
+
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_name"),
+    [
+        ("Lunch at Velvet Heron, the soup was good.", "Velvet Heron"),
+        ("The soup from Okapi was good.", "Okapi"),
+        ("Three stars for Benno's Grill.", "Benno's Grill"),
+        ("Zanzi Bistro gets two stars.", "Zanzi Bistro"),
+        ("I took Dad to Korvo for his birthday. Five stars.", "Korvo"),
+        ("Dinner at Thyme and Tide. Four stars.", "Thyme and Tide"),
+        ("Supper at the Quiet Garden, four stars.", "Quiet Garden"),
+        ("Takeaway from Noodle Barn. The ramen was great.", "Noodle Barn"),
+        ("At Seven Spoon Kitchen the soup was good.", "Seven Spoon Kitchen"),
+    ],
+)
+def test_finds_a_new_name(parse_text, transcript, expected_name):
+    assert parse_text(transcript).restaurant_name == expected_name
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "The Pad Thai was great. Four stars.",
+        "We sat at the bar and the soup was good.",
+        "I tried the new place by the station. Two stars.",
+        "Got it from Deliveroo, the soup was cold.",
+        "Lovely staff. The soup was good.",
+    ],
+)
+def test_leaves_an_unspoken_name_blank(parse_text, transcript):
+    assert parse_text(transcript).restaurant_name is None
+
+
+@pytest.mark.parametrize(
+    ("spoken_name", "known_name"),
+    [
+        ("cafe ole", "Café Olé"),
+        ("joes", "Joe’s"),
+        ("iron wood", "Ironwood"),
+        ("pier six", "Pier 6"),
+        ("the anchor", "Anchor"),
+        ("velvet herring", "Velvet Heron"),
+        ("marta's", "Marta's Cantina"),
+    ],
+)
+def test_returns_the_users_spelling_of_a_known_name(parse_text, spoken_name, known_name):
+    review = parse_text(f"dinner at {spoken_name}, two stars", known_restaurants=[known_name])
+    assert review.restaurant_name == known_name
+
+
+def test_does_not_merge_a_new_name_with_a_known_one_that_shares_a_word(parse_text):
+    review = parse_text("Dinner at Golden Heron, two stars.", known_restaurants=["Golden Wok"])
+    assert review.restaurant_name == "Golden Heron"
+
+
+def test_prefers_a_longer_capitalized_name_to_the_known_name_inside_it(parse_exact_text):
+    review = parse_exact_text("The Crown and Thistle, two stars.", known_restaurants=["The Crown"])
+    assert review.restaurant_name == "The Crown and Thistle"
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    [
+        "Okapi is better than Korvo. Five stars.",
+        "Korvo was closed, so we ate at Okapi. Five stars.",
+        "This was Korvo, no, sorry, Okapi. Five stars.",
+    ],
+)
+def test_ignores_another_restaurant(parse_text, transcript):
+    assert parse_text(transcript, known_restaurants=["Korvo", "Okapi"]).restaurant_name == "Okapi"
+
+
+def test_a_known_name_that_is_an_ordinary_word_needs_context(parse_text):
+    review = parse_text("I took the soup home and it was good.", known_restaurants=["Home"])
+    assert review.restaurant_name is None
+
+
+def test_food_words_in_the_name_are_not_dishes(get_verdicts):
+    verdicts = get_verdicts(
+        "Lucky Duck was great, the soup was good.", known_restaurants=["Lucky Duck"]
+    )
+    assert verdicts == {"soup": "liked"}
+
+
+def test_stars_in_the_name_are_not_the_rating(parse_text):
+    review = parse_text(
+        "The soup at Five Star Diner was bad.", known_restaurants=["Five Star Diner"]
+    )
+    assert review.rating is None
