@@ -50,7 +50,12 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
         return position_score + (3.0 if start == span.start else 2.0)
 
     has_food = transcript.has_phrase_between(span.start, span.end, *FOOD_HEAD_TAGS)
+    is_owner = transcript.tokens[span.end - 1].is_possessive and (
+        transcript.is_followed_by(span.end, Tag.TOPIC, Tag.PERSON)  # "Sam's birthday"
+    )
     return position_score + _sum_evidence(
+        (-2.0, is_owner),
+        (-2.0, start == span.start and transcript.is_preceded_by(start, Tag.DETERMINER)),
         (1.0, transcript.is_preceded_by(start, Tag.WEAK_NAME_BEFORE)),
         (-2.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
         (-2.0, transcript.is_preceded_by(start, Tag.EATEN) and start < span.start),
