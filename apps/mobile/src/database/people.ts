@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { compareDishes } from '../domain/dishes';
 import type { Person, RestaurantDish } from '../domain/types';
 import { summarizeDishes } from './derived/summarizeDishes';
-import { getListingsById } from './restaurantQueries';
+import { selectValues } from './jsonRows';
 import { mapDishSummaryRow } from './rowMappers';
 import type { Database } from './schema';
 
@@ -37,8 +37,13 @@ export async function getPerson(
     database,
     sql`review.id IN (SELECT reviewId FROM reviewPerson WHERE personKey = ${personKey})`,
   );
-  const restaurantIds = dishRows.map((row) => row.restaurantId);
-  const restaurants = await getListingsById(database, restaurantIds);
+  const restaurantIds = [...new Set(dishRows.map((row) => row.restaurantId))];
+  const restaurantRows = await database
+    .selectFrom('restaurantListing')
+    .select(['id', 'name', 'closed'])
+    .where('id', 'in', selectValues(restaurantIds))
+    .execute();
+  const restaurants = new Map(restaurantRows.map((row) => [row.id, row]));
   const dishes = dishRows.flatMap((row) => {
     const restaurant = restaurants.get(row.restaurantId);
     if (!restaurant) {
@@ -48,7 +53,7 @@ export async function getPerson(
       ...mapDishSummaryRow(row),
       restaurantId: restaurant.id,
       restaurantName: restaurant.name,
-      restaurantClosed: restaurant.closed,
+      restaurantClosed: restaurant.closed === 1,
     };
   });
   return { ...person, dishes: dishes.sort(compareDishes) };

@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { buildNameKey } from '../domain/nameKey';
-import { classifyNameMatch, type NameMatch } from '../domain/restaurants';
+import { createNameMatcher, type NameMatch } from '../domain/restaurants';
 import type {
   HomeFilter,
   HomeSort,
@@ -145,8 +145,9 @@ export async function findRestaurantMatches(
     'recent',
   ).execute();
   const ids: Record<NameMatch, string[]> = { equal: [], prefix: [], partial: [], near: [] };
+  const matchName = createNameMatcher(queryKey);
   for (const { id, nameKey } of candidates) {
-    const match = classifyNameMatch(queryKey, nameKey);
+    const match = matchName(nameKey);
     if (match) {
       ids[match].push(id);
     }

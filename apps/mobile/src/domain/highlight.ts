@@ -18,6 +18,9 @@ export interface HighlightedText {
 
 /** Returns the offset in `text` at which `token` has folded to at least `prefix`. */
 function findPrefixEnd(text: string, token: SearchToken, prefix: string): number {
+  if (token.text === prefix) {
+    return token.end;
+  }
   let end = token.start;
   let foldedLength = 0;
   for (const character of text.slice(token.start, token.end).match(/.\p{M}*/gu) ?? []) {
@@ -33,13 +36,17 @@ function findPrefixEnd(text: string, token: SearchToken, prefix: string): number
 function findPhraseRanges(text: string, tokens: SearchToken[], phrase: SearchPhrase): TextRange[] {
   const leadingParts = phrase.slice(0, -1);
   const prefix = phrase.at(-1) ?? '';
-  return tokens.flatMap((firstToken, index) => {
+  const ranges: TextRange[] = [];
+  tokens.forEach((firstToken, index) => {
     const lastToken = tokens[index + leadingParts.length];
-    return lastToken?.text.startsWith(prefix) &&
+    if (
+      lastToken?.text.startsWith(prefix) &&
       leadingParts.every((part, offset) => tokens[index + offset]?.text === part)
-      ? { start: firstToken.start, end: findPrefixEnd(text, lastToken, prefix) }
-      : [];
+    ) {
+      ranges.push({ start: firstToken.start, end: findPrefixEnd(text, lastToken, prefix) });
+    }
   });
+  return ranges;
 }
 
 export function highlightMatches(text: string, phrases: readonly SearchPhrase[]): HighlightedText {

@@ -13,27 +13,32 @@ function compactNameKey(nameKey: string): string {
   return nameKey.replace(/^the | and /g, '').replaceAll(' ', '');
 }
 
-function isNearName(queryKey: string, nameKey: string): boolean {
+/**
+ * Returns a function that says how the typed, possibly unfinished `queryKey` relates to a saved
+ * name key, or null if it does not.
+ */
+export function createNameMatcher(queryKey: string): (nameKey: string) => NameMatch | null {
+  const words = queryKey.split(' ');
   const query = compactNameKey(queryKey);
-  const name = compactNameKey(nameKey);
   const maxDistance = Math.min(3, Math.floor(query.length / 4));
-  return (
-    ` ${queryKey} `.includes(` ${nameKey} `) ||
-    distance(query, name) <= maxDistance ||
-    (query.length >= 5 && distance(query, name.slice(0, query.length)) <= 1)
-  );
-}
 
-/** Says how a typed, possibly unfinished name relates to a saved one; null if it does not. */
-export function classifyNameMatch(queryKey: string, nameKey: string): NameMatch | null {
-  if (nameKey === queryKey) {
-    return 'equal';
+  function isNearName(nameKey: string): boolean {
+    const name = compactNameKey(nameKey);
+    const hasSimilarLength = Math.abs(name.length - query.length) <= maxDistance;
+    return (
+      ` ${queryKey} `.includes(` ${nameKey} `) ||
+      (hasSimilarLength && distance(query, name) <= maxDistance) ||
+      (query.length >= 5 && distance(query, name.slice(0, query.length)) <= 1)
+    );
   }
-  if (nameKey.startsWith(queryKey)) {
-    return 'prefix';
-  }
-  if (queryKey.split(' ').every((word) => nameKey.includes(word))) {
-    return 'partial';
-  }
-  return isNearName(queryKey, nameKey) ? 'near' : null;
+
+  return (nameKey) => {
+    if (nameKey.startsWith(queryKey)) {
+      return nameKey === queryKey ? 'equal' : 'prefix';
+    }
+    if (words.every((word) => nameKey.includes(word))) {
+      return 'partial';
+    }
+    return isNearName(nameKey) ? 'near' : null;
+  };
 }

@@ -21,13 +21,21 @@ export interface SearchToken {
 export type SearchPhrase = string[];
 
 export function tokenizeText(text: string): SearchToken[] {
-  const tokens = [...text.matchAll(TOKEN_PATTERN)].map((match) => ({
-    text: match[2] ?? foldText(match[0]).replaceAll(' ', ''),
-    start: match.index,
-    end: match.index + match[0].length,
-    isUnspaced: match[1] !== undefined,
-  }));
-  return tokens.filter((token) => token.text !== '');
+  const tokens: SearchToken[] = [];
+  // `exec` and not `matchAll`, which copies the large pattern at every call.
+  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+    const foldedText = match[2] ?? foldText(match[0]).replaceAll(' ', '');
+    if (foldedText !== '') {
+      const end = TOKEN_PATTERN.lastIndex;
+      tokens.push({
+        text: foldedText,
+        start: match.index,
+        end,
+        isUnspaced: match[1] !== undefined,
+      });
+    }
+  }
+  return tokens;
 }
 
 /** Returns the space-separated tokens that the search index stores for `texts`. */
