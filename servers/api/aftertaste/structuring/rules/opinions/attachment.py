@@ -74,7 +74,7 @@ class _Walker:
             self._unjudged_mentions.append(mention)
             self._imply_opinion(mention)
             self._focus = self._last_dish_mention = mention
-        elif mention in self._mentions.accompaniments:
+        elif mention in self._mentions.accompaniments or _is_rejected_alternative(mention):
             return
         elif mention.has_tag(Tag.COMPONENT_MENTION):
             if takes_focus(mention) and self._focus not in self._mentions.absent:
@@ -151,6 +151,12 @@ class _Walker:
             return
         for dish in self._get_dishes(mention):
             dish.opinions.append(Opinion(mention, mention.start, verdict, IMPLIED_WEIGHT))
+
+
+def _is_rejected_alternative(mention: Phrase) -> bool:
+    """After "the korma instead of [the bhuna]", "it" still means the korma."""
+    governor = find_governor(mention)
+    return governor.key == "not" or governor.find_previous().key in ("instead", "rather")
 
 
 def _is_likewise(transcript: Transcript, mention: Phrase) -> bool:

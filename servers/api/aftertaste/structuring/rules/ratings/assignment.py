@@ -87,7 +87,10 @@ def _find_owner(rating: Phrase) -> Phrase:
     previous = rating.find_previous(*DEGREE_TAGS, Tag.DETERMINER, Tag.COLLECTIVE, *skipped_tags)
     governor = find_governor(previous)
     if previous.has_tag(Tag.DISH_MENTION):  # "give the tofu five"
-        return previous if governor.key in ("give", "gave", "giving", "rate") else NO_PHRASE
+        is_given = (
+            governor.key in ("give", "gave", "giving", "rate") or rating.find_previous().key == "a"
+        )
+        return previous if is_given else NO_PHRASE
     if previous.has_tag(Tag.ASPECT):  # "service one star", but not "slow service three stars"
         is_described = governor.has_tag(*OPINION_TAGS, Tag.REMARK, Tag.PREPOSITION)
         return NO_PHRASE if is_described else previous

@@ -124,5 +124,9 @@ def _is_bare_rating(transcript: Transcript, span: Span, previous: RatingMention 
         return True
     if previous is None or span.start - previous.span.end > MAX_CORRECTION_DISTANCE:
         return False
-    is_parallel = transcript.get_keys(span.end, span.end + 2) == ["for", "the"]
+    # "Five stars for the soup, two for the pie" and "the soup a five and the pie a two".
+    is_parallel = (
+        transcript.get_keys(span.end, span.end + 2) == ["for", "the"]
+        or transcript.get_token(span.start - 1).key == "a"
+    )
     return is_parallel or transcript.find_start(span.start, Tag.CORRECTION) is not None

@@ -50,6 +50,7 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
         return position_score + (3.0 if start == span.start else 2.0)
 
     has_food = transcript.has_phrase_between(span.start, span.end, *FOOD_HEAD_TAGS)
+    is_business_like = len(span.indexes) > 1 and not transcript.has_word_tag(start, *PERSON_TAGS)
     is_owner = transcript.tokens[span.end - 1].is_possessive and (
         transcript.is_followed_by(span.end, Tag.TOPIC, Tag.PERSON)  # "Sam's birthday"
     )
@@ -57,7 +58,7 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
         (-2.0, is_owner),
         (-2.0, start == span.start and transcript.is_preceded_by(start, Tag.DETERMINER)),
         (1.0, transcript.is_preceded_by(start, Tag.WEAK_NAME_BEFORE)),
-        (-2.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
+        (-1.0 if is_business_like else -2.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
         (-2.0, transcript.is_preceded_by(start, Tag.EATEN) and start < span.start),
         (-2.0, transcript.is_followed_by(span.end, *FOOD_HEAD_TAGS)),
         (-1.5, has_food and transcript.is_followed_by(span.end, Tag.COPULA, Tag.AUXILIARY)),
@@ -93,10 +94,17 @@ def is_ordinary_speech(transcript: Transcript, span: Span) -> bool:
     has_cue = _has_name_cue(transcript, transcript.include_article(first))
     if has_only_food(transcript, span):
         return True
+    if transcript.tokens[first].is_possessive and (first == last or has_cue):
+        return False
     if first == last:
         is_name = transcript.has_word_tag(first, Tag.UNKNOWN, Tag.GIVEN_NAME)
-        is_emblem = has_article and transcript.has_word_tag(first, Tag.NOUN)  # "the anchor"
-        return not (is_name or is_emblem or transcript.tokens[first].is_possessive)
+        is_emblem = (  # "the anchor"
+            (has_article or transcript.tokens[first].text.istitle())
+            and transcript.has_word_tag(first, Tag.NOUN, Tag.VENUE)
+            and not transcript.has_word_tag(first, *COMMON_NOUN_TAGS, *OPINION_TAGS)
+            and transcript.tokens[first].boundary < Boundary.SENTENCE
+        )
+        return not (is_name or is_emblem)
     if has_cue and first <= MAX_INTRODUCTION_LENGTH and not _is_generic_venue(transcript, span):
         return False
     if _is_comment(transcript, span):

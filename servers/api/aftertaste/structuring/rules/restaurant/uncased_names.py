@@ -71,7 +71,10 @@ def _starts_name(transcript: Transcript, index: int) -> bool:
         return transcript.is_followed_by(index + 1, Tag.UNKNOWN, Tag.GIVEN_NAME)
     if transcript.has_word_tag(index, Tag.TIME):  # "morning glory cafe"
         return transcript.is_followed_by(index + 1, Tag.VENUE)
-    if transcript.tokens[index].key.endswith("ing"):  # "rolling smoke"
+    if transcript.tokens[index].key.endswith(("ing", "ed")) and transcript.is_preceded_by(
+        index, Tag.DETERMINER, Tag.NAME_BEFORE
+    ):
+        # "At the gilded pig", "called rolling smoke".
         return transcript.is_followed_by(index + 1, Tag.NOUN, Tag.FOOD, Tag.VENUE, Tag.UNKNOWN)
     return not transcript.has_word_tag(
         index, *FUNCTION_WORD_TAGS, *TIME_TAGS, *OPINION_VERB_TAGS, Tag.VERB, Tag.CORRECTION
@@ -132,6 +135,6 @@ def _starts_dish(transcript: Transcript, start: int) -> bool:
     end = start
     while end - start < MAX_WORD_COUNT and (food_end := transcript.find_end(end, *FOOD_WORD_TAGS)):
         end = food_end
-    predicate_tags = (Tag.COPULA, Tag.AUXILIARY, Tag.VERB, *OPINION_TAGS)
+    predicate_tags = (Tag.AND, Tag.COPULA, Tag.AUXILIARY, Tag.VERB, *OPINION_TAGS)
     is_whole_dish = (transcript.find_end(start, Tag.DISH) or start) - start > 1
     return is_whole_dish or (end > start and transcript.is_followed_by(end, *predicate_tags))
