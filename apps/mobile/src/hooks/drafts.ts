@@ -23,7 +23,7 @@ export function useDraft(draftId: string | null | undefined) {
   return useQuery({
     queryKey: [...DRAFTS_KEY, draftId],
     queryFn: () => (draftId ? getDraft(database, draftId) : null),
-    // The Editor reads its draft once at mount, so it must not get an outdated cached one.
+    // A cached draft would show its old status for a moment when its screen opens again.
     gcTime: 0,
   });
 }

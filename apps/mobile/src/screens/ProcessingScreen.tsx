@@ -39,5 +39,14 @@ export function ProcessingScreen({ navigation, route }: StackScreenProps<'Proces
       </ScreenLayout>
     );
   }
-  return <ProcessingView draft={draft} stopReason={stopReason} onTypeManually={openEditor} />;
+  return (
+    <ProcessingView
+      draft={draft}
+      stopReason={stopReason}
+      onTypeManually={openEditor}
+      onRecordAgain={() =>
+        navigation.replace('Record', { restaurantId: draft.restaurantId ?? undefined })
+      }
+    />
+  );
 }

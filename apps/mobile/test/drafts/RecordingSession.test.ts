@@ -4,7 +4,7 @@ import { listDrafts } from '../../src/database/drafts';
 import { listRecordingNames } from '../support/draftBuilders';
 import { createTestDevice, type TestDevice } from '../support/renderApp';
 import { advanceTime, setUpQueueTests } from './queueHarness';
-import { emitProgress, openSession } from './sessionHarness';
+import { openSession } from './sessionHarness';
 
 let device: TestDevice;
 let closeSession: () => void;
@@ -12,7 +12,7 @@ let closeSession: () => void;
 async function startSession(elapsedMs = 0, restaurantId: string | null = null) {
   const opened = await openSession(device, restaurantId);
   closeSession = opened.closeSession;
-  emitProgress(device, elapsedMs);
+  device.services.recorder.emitProgress({ elapsedMs, level: 0.6 });
   return opened;
 }
 
@@ -86,7 +86,7 @@ describe('stopping', () => {
     const { getState } = await startSession();
     for (let elapsedMs = 1000; elapsedMs <= 10_000; elapsedMs += 1000) {
       await advanceTime(1000);
-      emitProgress(device, elapsedMs);
+      device.services.recorder.emitProgress({ elapsedMs, level: 0.6 });
     }
 
     expect(getState()).toEqual({ phase: 'recording' });

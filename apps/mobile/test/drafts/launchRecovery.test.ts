@@ -8,7 +8,7 @@ import { addDraft, DRAFT_ID, listRecordingNames } from '../support/draftBuilders
 import { createTestDevice, type TestDevice } from '../support/renderApp';
 import { buildReviewValues } from '../support/reviewBuilders';
 import { advanceTime, launchQueue, setUpQueueTests } from './queueHarness';
-import { emitProgress, openSession } from './sessionHarness';
+import { openSession } from './sessionHarness';
 
 let device: TestDevice;
 
@@ -34,7 +34,7 @@ beforeEach(async () => {
 describe('a launch after a kill', () => {
   it('while recording deletes the unplayable file and says so', async () => {
     await openSession(device);
-    emitProgress(device, 5000);
+    device.services.recorder.emitProgress({ elapsedMs: 5000, level: 0.6 });
     jest.clearAllTimers();
     const { onPartialRecordingDeleted } = await launchQueue(device);
 
@@ -48,7 +48,7 @@ describe('a launch after a kill', () => {
     files.moveFile = (...paths) => moveFile(...paths).then(hangForever);
     const createdAt = new Date().toISOString();
     const { session } = await openSession(device);
-    emitProgress(device, 5000);
+    device.services.recorder.emitProgress({ elapsedMs: 5000, level: 0.6 });
     void session.stopRecording();
     await advanceTime(86_400_000);
     expect(await listDrafts(device.database)).toEqual([]);

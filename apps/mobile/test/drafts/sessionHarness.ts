@@ -19,7 +19,3 @@ export async function openSession(
   await advanceTime();
   return { session, closeSession, getState: () => states.at(-1) };
 }
-
-export function emitProgress({ services }: TestDevice, elapsedMs: number, level = 0.6): void {
-  services.recorder.emitProgress({ elapsedMs, level });
-}

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { Draft } from '../../domain/types';
 import type { AutoStopReason } from '../../drafts/RecordingMonitor';
@@ -29,9 +30,15 @@ interface ProcessingViewProps {
   draft: Draft;
   stopReason: AutoStopReason | undefined;
   onTypeManually: () => void;
+  onRecordAgain: () => void;
 }
 
-export function ProcessingView({ draft, stopReason, onTypeManually }: ProcessingViewProps) {
+export function ProcessingView({
+  draft,
+  stopReason,
+  onTypeManually,
+  onRecordAgain,
+}: ProcessingViewProps) {
   const { retryDraft, confirmDelete } = useDraftActions(draft);
   const { title, message, isHalted, transcribing, structuring } = describeProgress(
     draft,
@@ -50,7 +57,11 @@ export function ProcessingView({ draft, stopReason, onTypeManually }: Processing
 
   return (
     <ScreenLayout
-      header={<ProcessingBar trailing={isHalted && deleteButton} />}
+      header={
+        <ProcessingBar
+          trailing={isHalted && <View style={styles.deleteButton}>{deleteButton}</View>}
+        />
+      }
       contentStyle={styles.content}
       footer={
         <>
@@ -68,6 +79,9 @@ export function ProcessingView({ draft, stopReason, onTypeManually }: Processing
       {stopReason && <Banner icon="info" message={stopMessages[stopReason]} />}
       <View>
         <ProcessingStep title="Transcribing" hasNextStep {...transcribing}>
+          {draft.errorCode === 'no_speech' && (
+            <TextButton label="Record again" icon="microphone" onPress={onRecordAgain} />
+          )}
           {draft.transcript !== null && (
             <Animated.View entering={FadeIn}>
               <Card>
@@ -92,5 +106,7 @@ export function ProcessingView({ draft, stopReason, onTypeManually }: Processing
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingTop: spacing.xl },
   titles: { gap: spacing.sm },
+  // Aligns the icon, not its touch target, with the gutter.
+  deleteButton: { marginRight: -spacing.md },
   playerCard: { paddingVertical: spacing.md },
 });

@@ -44,7 +44,7 @@ function describeHalt(draft: Draft, isOnline: boolean) {
   }
   return {
     title: PENDING_MESSAGE,
-    message: 'You can leave. We’ll pick it up from here by ourselves.',
+    message: 'You can leave. We’ll carry on from here.',
     step: {
       state: 'waiting',
       detail: isOnline ? `${failure} Trying again shortly.` : 'Waiting for a connection',
@@ -71,7 +71,7 @@ export function describeProgress(draft: Draft, isOnline: boolean): ProgressDescr
         };
   return {
     title: halt?.title ?? 'Writing up your meal',
-    message: halt?.message ?? 'Your recording is saved. You can leave and come back.',
+    message: halt?.message ?? 'Your recording is saved, so you can leave.',
     isHalted: halt !== null,
     ...steps,
   };

@@ -42,7 +42,7 @@ export function LiveWaveform({ monitor }: { monitor: RecordingMonitor }) {
 
   const animatedProps = useAnimatedProps(() => {
     const { totalCount, newestFirst } = samples.get();
-    const newestX = width - BAR_WIDTH + (totalCount - scrollPosition.get()) * BAR_PITCH;
+    const newestX = width - BAR_WIDTH - BAR_PITCH + (totalCount - scrollPosition.get()) * BAR_PITCH;
     let d = '';
     for (let index = 0; index < BAR_COUNT; index += 1) {
       // Squaring keeps a room's background noise low beside speech.

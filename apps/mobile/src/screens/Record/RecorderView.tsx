@@ -37,7 +37,7 @@ export function RecorderView({ header, phase, session, restaurantId }: RecorderV
   );
   const disclosure = (
     <AppText preset="caption" color="textSecondary" isCentered style={styles.prompt}>
-      This recording and your restaurant and dish names go to our AI service, which keeps nothing.
+      Your recording and your saved restaurant and dish names go to our AI service.
     </AppText>
   );
 
@@ -59,8 +59,13 @@ export function RecorderView({ header, phase, session, restaurantId }: RecorderV
     >
       <View style={styles.spacer} />
       <View style={styles.titles}>
-        <AppText role="heading" preset="pageTitle" isCentered numberOfLines={3}>
-          How was {restaurantName ?? 'it'}?
+        {restaurantName !== undefined && (
+          <AppText preset="barTitle" color="textSecondary" isCentered numberOfLines={1}>
+            {restaurantName}
+          </AppText>
+        )}
+        <AppText role="heading" preset="pageTitle" isCentered>
+          How was it?
         </AppText>
         {!isLargeText && prompt}
       </View>

@@ -61,31 +61,22 @@ export function RecordingProblemView({
   const { microphonePermission } = useServices();
   useAnnouncement(problemStates[problem].title);
 
-  function renderMainButton() {
-    switch (problem) {
-      case 'permissionDenied':
-        return (
-          <Button label="Open Settings" onPress={() => void microphonePermission.openSettings()} />
-        );
-      case 'storeFailed':
-        return <Button label="Try again" onPress={() => void session.retryStoring()} />;
-      default:
-        return (
-          <Button
-            label="Record again"
-            icon="microphone"
-            onPress={() => void session.startRecording()}
-          />
-        );
-    }
-  }
+  const retry = () =>
+    void (problem === 'storeFailed' ? session.retryStoring() : session.startRecording());
 
   return (
     <ScreenLayout
       header={header}
       footer={
         <>
-          {renderMainButton()}
+          {problem === 'permissionDenied' ? (
+            <Button
+              label="Open Settings"
+              onPress={() => void microphonePermission.openSettings()}
+            />
+          ) : (
+            <Button label="Try again" icon="retry" onPress={retry} />
+          )}
           <Button label="Type instead" variant="tinted" onPress={onTypeInstead} />
         </>
       }
