@@ -36,7 +36,7 @@ export async function typeReview(page: Page, review: TypedReview): Promise<void>
     await getButton(page, 'Add a dish').click();
     await getTextbox(page, 'Dish').fill(name);
     await page.getByRole('radio', { name: `${verdict}, ${name}`, exact: true }).click();
-    await getButton(page, `Done with ${name}`).click();
+    await getButton(page, 'Done with this dish').click();
   }
   await getTextbox(page, 'Notes').fill(review.notes ?? '');
   await saveReview(page);

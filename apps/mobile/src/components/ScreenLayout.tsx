@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
+import { Divider } from './Divider';
 
 interface ScreenLayoutProps {
   children: ReactNode;
@@ -12,6 +13,7 @@ interface ScreenLayoutProps {
   header?: ReactNode;
   /** Fixed below the content, and above the keyboard while it is open. */
   footer?: ReactNode;
+  hasFooterDivider?: boolean;
   /** Pass false when `children` is a virtualized list, which scrolls and pads itself. */
   isScrollable?: boolean;
   scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
@@ -23,6 +25,7 @@ export function ScreenLayout({
   children,
   header,
   footer,
+  hasFooterDivider = false,
   isScrollable = true,
   scrollRef,
   contentStyle,
@@ -60,6 +63,7 @@ export function ScreenLayout({
           offset={{ opened: tabBarHeight ?? bottomInset }}
           style={[styles.footerBackground, { paddingBottom: bottomInset }]}
         >
+          {hasFooterDivider && <Divider />}
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}

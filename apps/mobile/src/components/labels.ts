@@ -18,7 +18,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
-/** Joins the parts that are present with a middle dot: "Dine-in · Old Town". */
+/** Joins the parts that are present with a middle dot, which never starts a line: "Dine-in · Old Town". */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }

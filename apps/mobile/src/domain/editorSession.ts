@@ -93,6 +93,12 @@ export function buildInputKey(target: EditorTarget): string {
   }
 }
 
+export function areValuesEqual(first: ReviewValues, second: ReviewValues): boolean {
+  // Parsing puts the keys of both in the schema's order.
+  const serialize = (values: ReviewValues) => JSON.stringify(unvalidatedValuesSchema.parse(values));
+  return serialize(first) === serialize(second);
+}
+
 export function getDefaultMode(restaurant: Pick<RestaurantListing, 'kind'> | null): Mode {
   return restaurant?.kind === 'takeaway' ? 'takeaway' : 'dineIn';
 }

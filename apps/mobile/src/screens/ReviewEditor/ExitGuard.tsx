@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { ActionSheet } from '../../components/ActionSheet';
-import type { EditorSession } from '../../domain/editorSession';
+import { areValuesEqual, type EditorSession } from '../../domain/editorSession';
 import type { ReviewControl } from './reviewControl';
 import type { ReviewSubmission } from './useReviewSubmission';
 
@@ -23,9 +23,11 @@ interface ExitGuardProps {
 /** Asks before Cancel, Android's back button or the iOS swipe would lose input or a recording. */
 export function ExitGuard({ control, session, submission }: ExitGuardProps) {
   const navigation = useNavigation();
-  const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const hasInput = isDirty || session.restoredValues !== null;
+  const hasInput = useWatch({
+    control,
+    compute: (values) => !areValuesEqual(values, session.initialValues),
+  });
   const { kind } = session.target;
 
   usePreventRemove(hasInput || kind === 'draft', ({ data: { action } }) => {

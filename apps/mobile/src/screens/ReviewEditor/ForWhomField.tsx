@@ -48,8 +48,8 @@ export function ForWhomField({ control }: { control: ReviewControl }) {
         <ReviewTextField
           control={control}
           name="forWhom"
-          label="Names"
-          placeholder="Separate names with commas"
+          label="Names, separated by commas"
+          placeholder="Add a name"
           autoCapitalize="words"
           autoFocus={isTyping}
           onFocus={() => setIsTyping(true)}

@@ -40,6 +40,7 @@ export function ReviewForm({ session }: { session: EditorSession }) {
   return (
     <ScreenLayout
       scrollRef={scrollRef}
+      hasFooterDivider
       header={
         <NavigationBar
           title={isEdit ? 'Edit review' : 'New review'}
@@ -69,7 +70,7 @@ export function ReviewForm({ session }: { session: EditorSession }) {
             control={control}
             name="worked"
             label="What worked"
-            placeholder="Worth ordering or asking for again"
+            placeholder="Worth having again"
             multiline
           />
           <ReviewTextField

@@ -3,7 +3,12 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { buildInputKey, type EditorSession, type StoredInput } from '../../domain/editorSession';
+import {
+  areValuesEqual,
+  buildInputKey,
+  type EditorSession,
+  type StoredInput,
+} from '../../domain/editorSession';
 import type { ReviewValues } from '../../domain/validation';
 import { useDeleteDraft } from '../../hooks/drafts';
 import { useSaveReview } from '../../hooks/reviews';
@@ -31,8 +36,9 @@ export function useReviewSubmission(
   const writeInput = useCallback(() => {
     const values = getValues();
     const input: StoredInput = { target, reviewId, editedReview, values };
-    const isUnchanged = JSON.stringify(values) === JSON.stringify(initialValues);
-    return isUnchanged ? discardInput(inputKey) : storeInput(inputKey, input);
+    return areValuesEqual(values, initialValues)
+      ? discardInput(inputKey)
+      : storeInput(inputKey, input);
   }, [
     getValues,
     target,

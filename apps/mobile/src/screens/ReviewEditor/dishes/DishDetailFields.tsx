@@ -1,21 +1,19 @@
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useController, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldError';
 import { TextButton } from '../../../components/TextButton';
-import { spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../../../theme';
 import type { ReviewControl } from '../reviewControl';
 import { ReviewTextField } from '../ReviewTextField';
 import { StarInput } from '../StarInput';
+import { VerdictSelector } from './VerdictSelector';
 
 interface DishDetailFieldsProps {
   control: ReviewControl;
   index: number;
-  dishName: string;
-  isNew: boolean;
-  verdictSelector: ReactNode;
-  verdictError: string | undefined;
+  isAutoFocused: boolean;
   onRemove: () => void;
   onDone: () => void;
 }
@@ -23,13 +21,13 @@ interface DishDetailFieldsProps {
 export function DishDetailFields({
   control,
   index,
-  dishName,
-  isNew,
-  verdictSelector,
-  verdictError,
+  isAutoFocused,
   onRemove,
   onDone,
 }: DishDetailFieldsProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { errors } = useFormState({ control, name: `dishes.${index}.verdict` });
   const rating = useController({ control, name: `dishes.${index}.rating` }).field;
   return (
     <View style={styles.fields}>
@@ -37,21 +35,24 @@ export function DishDetailFields({
         control={control}
         name={`dishes.${index}.name`}
         label="Dish"
-        placeholder="What did you have?"
-        autoFocus={isNew}
+        placeholder="Its name"
+        autoFocus={isAutoFocused}
         returnKeyType="done"
       />
-      <View style={styles.choices}>
-        <View style={styles.verdict}>{verdictSelector}</View>
+      <VerdictSelector control={control} index={index} hasWords={!isLargeText} />
+      <FieldError message={errors.dishes?.[index]?.verdict?.message} />
+      <View style={styles.splitRow}>
+        <AppText aria-hidden preset="captionStrong" color="textSecondary">
+          Stars
+        </AppText>
         <StarInput
-          label={`Stars for ${dishName}`}
+          label="Stars for this dish"
           rating={rating.value}
           // The stars are optional, so pressing the current value clears them.
           onSelect={(value) => rating.onChange(value === rating.value ? null : value)}
           size={24}
         />
       </View>
-      <FieldError message={verdictError} />
       <ReviewTextField
         control={control}
         name={`dishes.${index}.note`}
@@ -59,28 +60,35 @@ export function DishDetailFields({
         placeholder="Ask for it extra crispy"
         multiline
       />
-      <View style={styles.actions}>
+      <View style={styles.splitRow}>
         <TextButton
           label="Remove"
-          accessibilityLabel={`Remove ${dishName}`}
+          accessibilityLabel="Remove this dish"
           icon="delete"
           color="errorText"
           onPress={onRemove}
         />
-        <TextButton label="Done" accessibilityLabel={`Done with ${dishName}`} onPress={onDone} />
+        <TextButton label="Done" accessibilityLabel="Done with this dish" onPress={onDone} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { gap: spacing.sm, paddingTop: spacing.md },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.xs },
-  verdict: { flexGrow: 1 },
-  actions: {
+const useStyles = createThemedStyles((colors) => ({
+  fields: {
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    paddingBottom: 0,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  splitRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.lg,
+    columnGap: spacing.sm,
   },
-});
+}));

@@ -53,11 +53,12 @@ export function DishListField({ form, restaurantId, isEdit }: DishListFieldProps
   return (
     <View>
       <SectionHeading>Dishes</SectionHeading>
-      {fields.map(({ id }, index) => (
+      {fields.map(({ id, name }, index) => (
         <DishRow
           key={id}
           control={control}
           index={index}
+          isNew={name === ''}
           // The history of an edited review's dishes would count the review itself.
           earlierDishes={isEdit ? [] : earlierDishes}
           onRemove={() => removeDish(index)}

@@ -1,25 +1,31 @@
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { verdictLabels } from '../../../components/labels';
 import { PressableArea } from '../../../components/PressableArea';
-import { VERDICTS, type Verdict } from '../../../domain/types';
+import { VERDICTS } from '../../../domain/types';
 import { useServices } from '../../../services/ServicesContext';
 import { radii, spacing, tones, useColors } from '../../../theme';
+import type { ReviewControl } from '../reviewControl';
 
 interface VerdictSelectorProps {
-  dishName: string;
-  verdict: Verdict | null;
-  onChange: (verdict: Verdict) => void;
+  control: ReviewControl;
+  index: number;
+  /** Shows each verdict's word beside its icon. */
+  hasWords: boolean;
 }
 
-export function VerdictSelector({ dishName, verdict, onChange }: VerdictSelectorProps) {
+export function VerdictSelector({ control, index, hasWords }: VerdictSelectorProps) {
+  const { field } = useController({ control, name: `dishes.${index}.verdict` });
+  const dishName = useWatch({ control, name: `dishes.${index}.name` }).trim() || 'this dish';
   const colors = useColors();
   const { haptics } = useServices();
   return (
     <View role="radiogroup" aria-label={`Verdict on ${dishName}`} style={styles.row}>
       {VERDICTS.map((option) => {
-        const isSelected = option === verdict;
+        const isSelected = option === field.value;
         const { fill, text } = tones[option];
         return (
           <PressableArea
@@ -29,11 +35,16 @@ export function VerdictSelector({ dishName, verdict, onChange }: VerdictSelector
             aria-checked={isSelected}
             onPress={() => {
               haptics.triggerFeedback('selection');
-              onChange(option);
+              field.onChange(option);
             }}
             style={[styles.option, isSelected && { backgroundColor: colors[fill] }]}
           >
             <Icon name={option} size={18} color={isSelected ? text : 'iconMuted'} maxScale={2} />
+            {hasWords && (
+              <AppText preset="captionStrong" color={isSelected ? text : 'textSecondary'}>
+                {verdictLabels[option]}
+              </AppText>
+            )}
           </PressableArea>
         );
       })}
@@ -42,6 +53,13 @@ export function VerdictSelector({ dishName, verdict, onChange }: VerdictSelector
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2 },
-  option: { flexGrow: 1, alignItems: 'center', padding: spacing.sm, borderRadius: radii.field },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  option: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: 6,
+    alignItems: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.field,
+  },
 });

@@ -50,7 +50,7 @@ export function RestaurantPicker({
       <SectionHeading style={styles.heading}>Where did you eat?</SectionHeading>
       <SearchField
         label="Restaurant"
-        placeholder="Restaurant name"
+        placeholder="Restaurant"
         value={name}
         onChangeText={onChangeName}
         onSubmitEditing={() => onChoose(trimmedName)}
