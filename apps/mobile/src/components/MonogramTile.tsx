@@ -9,6 +9,8 @@ interface MonogramTileProps {
   isSmall?: boolean;
   /** Grey, for a closed restaurant. */
   isMuted?: boolean;
+  /** A circle, for a person. */
+  isRound?: boolean;
 }
 
 function getShades(nameKey: string) {
@@ -16,7 +18,12 @@ function getShades(nameKey: string) {
   return monogramShades[codePointSum % monogramShades.length] ?? monogramShades[0];
 }
 
-export function MonogramTile({ name, isSmall = false, isMuted = false }: MonogramTileProps) {
+export function MonogramTile({
+  name,
+  isSmall = false,
+  isMuted = false,
+  isRound = false,
+}: MonogramTileProps) {
   const colors = useColors();
   const isDark = useThemeScheme() === 'dark';
   const nameKey = buildNameKey(name);
@@ -29,6 +36,7 @@ export function MonogramTile({ name, isSmall = false, isMuted = false }: Monogra
       style={[
         styles.tile,
         isSmall && styles.smallTile,
+        isRound && styles.roundTile,
         { backgroundColor: isMuted ? colors.surface : fill },
       ]}
     >
@@ -51,4 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   smallTile: { width: 36, height: 36, borderRadius: radii.chip },
+  roundTile: { borderRadius: radii.pill },
 });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSettings, useUpdateSettings } from '../../hooks/settings';
 import { spacing } from '../../theme';
+import { SettingErrorBanner } from './SettingErrorBanner';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -24,9 +24,7 @@ export function AppearanceSection() {
         value={settings?.appearance ?? 'system'}
         onChange={(appearance) => updateSettings.mutate({ appearance })}
       />
-      {updateSettings.isError && (
-        <Banner tone="error" icon="warning" message="Couldn’t change this setting. Try again." />
-      )}
+      {updateSettings.isError && <SettingErrorBanner />}
     </View>
   );
 }

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AverageRatingLabel } from '../../components/AverageRatingLabel';
+import { Badge } from '../../components/Badge';
+import { HighlightedLabel } from '../../components/HighlightedLabel';
+import { formatCount, joinDetails, kindLabels } from '../../components/labels';
+import { MonogramTile } from '../../components/MonogramTile';
+import { ResultRow } from '../../components/ResultRow';
+import { formatVisitDate } from '../../domain/dates';
+import type { TextRange } from '../../domain/highlight';
+import type { RestaurantListing } from '../../domain/types';
+import type { SearchResult } from './searchItems';
+
+interface RestaurantResultRowProps {
+  restaurant: RestaurantListing;
+  nameRanges?: TextRange[];
+  areaRanges?: TextRange[];
+}
+
+export function RestaurantResultRow({
+  restaurant,
+  nameRanges = [],
+  areaRanges = [],
+}: RestaurantResultRowProps) {
+  const navigation = useNavigation();
+  const { id, name, kind, area, closed, averageRating } = restaurant;
+  const isRated = averageRating !== null;
+  return (
+    <ResultRow
+      labelParts={[
+        name,
+        closed && 'Closed',
+        isRated && `${averageRating.toFixed(1)} stars`,
+        joinDetails([kindLabels[kind], area]),
+      ]}
+      title={<HighlightedLabel text={name} ranges={nameRanges} />}
+      caption={
+        <>
+          {kindLabels[kind]}
+          {area !== null && ' · '}
+          <HighlightedLabel text={area ?? ''} ranges={areaRanges} />
+        </>
+      }
+      leading={<MonogramTile name={name} isSmall isMuted={closed} />}
+      trailing={
+        (closed || isRated) && (
+          <>
+            {closed && <Badge label="Closed" />}
+            {isRated && <AverageRatingLabel averageRating={averageRating} />}
+          </>
+        )
+      }
+      onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: id })}
+    />
+  );
+}
+
+export function PersonResultRow({ person }: { person: SearchResult<'people'> }) {
+  const navigation = useNavigation();
+  const details = formatCount(person.reviewCount, 'review');
+  return (
+    <ResultRow
+      labelParts={[person.name, details]}
+      title={<HighlightedLabel {...person.title} />}
+      caption={details}
+      leading={<MonogramTile name={person.name} isSmall isRound />}
+      onPress={() => navigation.navigate('Person', { personKey: person.personKey })}
+    />
+  );
+}
+
+export function NoteResultRow({ note }: { note: SearchResult<'notes'> }) {
+  const navigation = useNavigation();
+  const details = joinDetails([note.restaurantName, formatVisitDate(note.visitDate)]);
+  return (
+    <ResultRow
+      labelParts={[note.title.text, details]}
+      title={<HighlightedLabel {...note.title} />}
+      titlePreset="body"
+      caption={details}
+      onPress={() => navigation.navigate('ReviewDetail', { reviewId: note.reviewId })}
+    />
+  );
+}
