@@ -1,25 +1,94 @@
-"""Speech recognition inside a worker process."""
+"""A PocketSphinx decoder with the review language model and a replaceable vocabulary."""
 
-from functools import cache
+import math
+import sys
+from collections.abc import Sequence
+from dataclasses import dataclass
 
-from pocketsphinx import Decoder
+from pocketsphinx import Decoder, Segment
 
-from aftertaste.transcription.audio import decode_audio
+from aftertaste.transcription.features import Frames
+from aftertaste.transcription.model_files import (
+    DICTIONARY_PATH,
+    KNOWN_NAME_CLASS,
+    LANGUAGE_MODEL_PATH,
+    PROPER_NAME_PREFIX,
+    format_class_member,
+    parse_dictionary_word,
+)
+
+# The flat second pass adds half to the time and gains nothing. `maxhmmpf` bounds the cost of noise.
+SEARCH_OPTIONS = {"fwdflat": False, "maxhmmpf": 3000}
+FILLER_PREFIXES = ("<", "[")
 
 
-@cache
-def get_decoder() -> Decoder:
-    return Decoder(loglevel="FATAL")
+@dataclass(frozen=True)
+class VocabularyEntry:
+    text: str
+    pronunciations: tuple[str, ...]
 
 
-def recognize_audio(audio: bytes) -> str:
-    samples = decode_audio(audio)
-    if not samples.any():
-        return ""
-    decoder = get_decoder()
-    decoder.reinit_feat()
-    decoder.start_utt()
-    decoder.process_raw(samples.tobytes(), full_utt=True)
-    decoder.end_utt()
-    hypothesis = decoder.hyp()
-    return str(hypothesis.hypstr) if hypothesis else ""
+@dataclass(frozen=True)
+class RecognizedWord:
+    """A word or a whole name. Frames count from the start of the recording's first segment."""
+
+    text: str
+    start_frame: int
+    end_frame: int
+    # The natural logarithm of the acoustic likelihood, relative to the best state of each frame.
+    acoustic_score: float
+
+
+class Recognizer:
+    def __init__(self) -> None:
+        # Lower log levels would print the user's words.
+        self._decoder = Decoder(
+            lm=str(LANGUAGE_MODEL_PATH),
+            dict=str(DICTIONARY_PATH),
+            loglevel="FATAL",
+            **SEARCH_OPTIONS,
+        )
+        # The cepstra arrive normalized. The acoustic model overrides a constructor argument.
+        self._decoder.config["cmn"] = "none"
+        self._decoder.reinit_feat()
+        self._vocabulary: Sequence[VocabularyEntry] = ()
+
+    def set_vocabulary(self, vocabulary: Sequence[VocabularyEntry]) -> None:
+        """Replace the known names. Reloading the dictionary is the only way to remove words."""
+        if vocabulary == self._vocabulary:
+            return
+        if self._vocabulary:
+            self._decoder.load_dict(str(DICTIONARY_PATH))
+        self._vocabulary = vocabulary
+        # The language model keeps every added spelling, so members are numbered, not named.
+        members = [
+            (format_class_member(KNOWN_NAME_CLASS, str(entry_index), variant_index), phones)
+            for entry_index, entry in enumerate(vocabulary)
+            for variant_index, phones in enumerate(entry.pronunciations)
+        ]
+        for position, (word, phones) in enumerate(members, 1):
+            self._decoder.add_word(word, phones, update=position == len(members))
+
+    def recognize_words(self, cepstra: Frames, frame_offset: int) -> list[RecognizedWord]:
+        self._decoder.start_utt()
+        self._decoder.process_cep(cepstra.tobytes(), full_utt=True)
+        self._decoder.end_utt()
+        words = (
+            self._convert_word(segment, frame_offset)
+            for segment in self._decoder.seg() or ()
+            if not segment.word.startswith(FILLER_PREFIXES)
+        )
+        return [word for word in words if word.text]
+
+    def _convert_word(self, segment: Segment, frame_offset: int) -> RecognizedWord:
+        class_token, text = parse_dictionary_word(segment.word)
+        if class_token == KNOWN_NAME_CLASS and text:
+            text = self._vocabulary[int(text)].text
+        elif class_token and class_token.startswith(PROPER_NAME_PREFIX):
+            text = " ".join(word.capitalize() for word in text.split())
+        return RecognizedWord(
+            text=text,
+            start_frame=frame_offset + segment.start_frame,
+            end_frame=frame_offset + segment.end_frame + 1,
+            acoustic_score=math.log(max(segment.ascore, sys.float_info.min)),
+        )

@@ -1,4 +1,4 @@
-"""POST /transcribe, with the deadline and the cancellation that apply to every engine."""
+"""POST /transcribe, with the deadline that applies to every engine."""
 
 import asyncio
 from typing import Annotated
@@ -33,31 +33,16 @@ VocabularyField = Annotated[
 ]
 
 
-async def wait_for_disconnect(request: Request) -> None:
-    """Return when the client closes the connection. The body must already have been read."""
-    while (await request.receive())["type"] != "http.disconnect":
-        pass
-
-
 @router.post("/transcribe")
 async def transcribe_audio(
-    request: Request, engine: EngineDependency, audio: AudioField, vocabulary: VocabularyField
+    engine: EngineDependency, audio: AudioField, vocabulary: VocabularyField
 ) -> TranscribeResponse:
     """Transcribe a voice note."""
-    transcription = asyncio.create_task(engine.transcribe_audio(await audio.read(), vocabulary))
-    disconnect = asyncio.create_task(wait_for_disconnect(request))
     try:
-        completed_tasks, _ = await asyncio.wait(
-            (transcription, disconnect),
-            timeout=DEADLINE_SECONDS,
-            return_when=asyncio.FIRST_COMPLETED,
-        )
-    finally:
-        transcription.cancel()
-        disconnect.cancel()
-    if transcription not in completed_tasks:
-        raise ApiError(ErrorCode.OVERLOADED, "Transcription did not finish before the deadline.")
-    text = transcription.result()
+        async with asyncio.timeout(DEADLINE_SECONDS):
+            text = await engine.transcribe_audio(await audio.read(), vocabulary)
+    except TimeoutError:
+        raise ApiError(ErrorCode.OVERLOADED, "Transcription exceeded its deadline.") from None
     if not text:
         raise ApiError(ErrorCode.NO_SPEECH, "No speech was detected in the audio.")
     return TranscribeResponse(text=text)

@@ -17,6 +17,8 @@ from concurrent.futures import ProcessPoolExecutor
 from concurrent.futures.process import BrokenProcessPool
 from typing import TypeVar
 
+from threadpoolctl import threadpool_limits
+
 from aftertaste.errors import ApiError, ErrorCode
 
 JOB_TIMEOUT_SECONDS = 30.0
@@ -24,6 +26,7 @@ JOB_TIMEOUT_SECONDS = 30.0
 WORKER_NICENESS = 5
 
 Result = TypeVar("Result")
+Hook = Callable[[], None] | None
 logger = logging.getLogger(__name__)
 
 
@@ -35,12 +38,14 @@ def exit_with_parent() -> None:
         os._exit(1)
 
 
-def initialize_process(warm_up: Callable[[], object] | None) -> int:
+def initialize_process(warm_up: Hook) -> int:
     """Prepare a new worker process and return its process ID."""
     # Ctrl-C and service managers signal the whole group; the server drains requests first.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
     os.nice(WORKER_NICENESS)
+    # The pool already uses every core, so NumPy's own threads would only compete with it.
+    threadpool_limits(1)
     threading.Thread(target=exit_with_parent, daemon=True).start()
     if warm_up:
         warm_up()
@@ -50,7 +55,7 @@ def initialize_process(warm_up: Callable[[], object] | None) -> int:
 class Worker:
     """One process, which starts loading as soon as it is constructed."""
 
-    def __init__(self, warm_up: Callable[[], object] | None) -> None:
+    def __init__(self, warm_up: Hook) -> None:
         self.executor = ProcessPoolExecutor(1, multiprocessing.get_context("spawn"))
         self.process_id = asyncio.wrap_future(self.executor.submit(initialize_process, warm_up))
 
@@ -61,10 +66,12 @@ class Worker:
 
 class WorkerPool:
     def __init__(
-        self, size: int, warm_up: Callable[[], object] | None, job_timeout_seconds: float
+        self, size: int, warm_up: Hook, clean_up: Hook, job_timeout_seconds: float
     ) -> None:
         self.size = size
         self._warm_up = warm_up
+        self._clean_up = clean_up
+        self._waiting_job_count = 0
         self._job_timeout_seconds = job_timeout_seconds
         self._idle_workers = [Worker(warm_up) for _ in range(size)]
         self._semaphore = asyncio.Semaphore(size)
@@ -78,7 +85,11 @@ class WorkerPool:
 
         Cancellation drops a waiting job. A running job keeps its worker until it ends.
         """
-        await self._semaphore.acquire()
+        self._waiting_job_count += 1
+        try:
+            await self._semaphore.acquire()
+        finally:
+            self._waiting_job_count -= 1
         task = asyncio.create_task(self._run_with_retry(job))
         self._running_tasks.add(task)
         task.add_done_callback(self._release_worker)
@@ -114,6 +125,9 @@ class WorkerPool:
             raise ApiError(ErrorCode.ENGINE_UNAVAILABLE, "A transcription worker failed.")
         finally:
             self._idle_workers.append(worker)
+            if self._clean_up and self._waiting_job_count == 0:
+                with contextlib.suppress(BrokenProcessPool):
+                    worker.executor.submit(self._clean_up)
 
     def _replace_worker(self, worker: Worker) -> Worker:
         worker.executor.shutdown(wait=False)
@@ -123,11 +137,15 @@ class WorkerPool:
 @contextlib.asynccontextmanager
 async def open_worker_pool(
     size: int,
-    warm_up: Callable[[], object] | None = None,
+    warm_up: Hook = None,
+    clean_up: Hook = None,
     job_timeout_seconds: float = JOB_TIMEOUT_SECONDS,
 ) -> AsyncIterator[WorkerPool]:
-    """Start `size` workers, each of which has run `warm_up` by the time that this yields."""
-    pool = WorkerPool(size, warm_up, job_timeout_seconds)
+    """Start `size` workers, each of which has run `warm_up` by the time that this yields.
+
+    A worker runs `clean_up` whenever it ends a job and no other job is waiting.
+    """
+    pool = WorkerPool(size, warm_up, clean_up, job_timeout_seconds)
     try:
         await pool.wait_until_ready()
         yield pool

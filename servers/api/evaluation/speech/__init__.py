@@ -1,0 +1,1 @@
+"""Measures POST /transcribe beside stock PocketSphinx."""

@@ -1,0 +1,1 @@
+"""Builds the files in aftertaste/transcription/model: `python -m speech_model`."""
