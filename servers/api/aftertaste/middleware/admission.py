@@ -5,13 +5,13 @@ Each route has its own capacity, so a saturated route does not delay or reject t
 
 import asyncio
 from collections import deque
-from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager, suppress
+from contextlib import ExitStack, suppress
 from datetime import UTC, datetime
 
 from starlette.requests import ClientDisconnect, Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
+from aftertaste.capacity import Capacity
 from aftertaste.errors import ApiError, ErrorCode
 from aftertaste.middleware.body_limits import BODY_LIMITS_BY_PATH, MEBIBYTE, BodyLimit
 from aftertaste.middleware.disconnect import run_until_disconnect
@@ -23,26 +23,6 @@ MAX_BUFFERED_BYTES_PER_ROUTE = 64 * MEBIBYTE
 
 def is_ai_request(scope: Scope) -> bool:
     return scope.get("method") == "POST" and scope["path"] in BODY_LIMITS_BY_PATH
-
-
-class Capacity:
-    """A bounded amount that is reserved without waiting."""
-
-    def __init__(self, limit: int, unit: str) -> None:
-        self._limit = limit
-        self._unit = unit
-        self._reserved_amount = 0
-
-    @contextmanager
-    def reserve(self, amount: int) -> Iterator[None]:
-        if self._reserved_amount + amount > self._limit:
-            detail = f"The route is at its limit of {self._limit} {self._unit}."
-            raise ApiError(ErrorCode.OVERLOADED, detail)
-        self._reserved_amount += amount
-        try:
-            yield
-        finally:
-            self._reserved_amount -= amount
 
 
 class RouteAdmission:
@@ -57,7 +37,7 @@ class RouteAdmission:
         """Apply every limit and return the body. Closing `reservations` frees the capacity."""
         self._body_limit.check_size(int(request.headers.get("content-length", 0)))
         self._body_format.check_content_type(request.headers.get("content-type", ""))
-        reservations.enter_context(self._requests.reserve(1))
+        reservations.enter_context(self._requests.reserve())
         rate_limiter: RateLimiter = request.state.rate_limiter
         client_address = request.client.host if request.client else ""
         await rate_limiter.count_request(client_address, datetime.now(UTC))
