@@ -118,6 +118,8 @@ class _Walker:
         has_determiner = phrase.find_previous().has_tag(Tag.DETERMINER)
         if has_determiner and phrase.find_next().has_tag(Tag.SINGULAR_COPULA):
             return NO_PHRASE  # "The only downside was the noise."
+        if _has_unknown_subject(phrase) and not self._is_awaiting_opinion():
+            return NO_PHRASE
         keeps_focus = (
             not phrase.has_tag(Tag.FOOD_SPECIFIC, Tag.REORDER)
             or self._focus.has_tag(Tag.DISH_MENTION, Tag.WHOLE_MEAL)
@@ -151,6 +153,14 @@ class _Walker:
             return
         for dish in self._get_dishes(mention):
             dish.opinions.append(Opinion(mention, mention.start, verdict, IMPLIED_WEIGHT))
+
+
+def _has_unknown_subject(opinion: Phrase) -> bool:
+    """Recognize a clause about something that was misheard: "the minus strong was [average]"."""
+    subject = find_subject(opinion)
+    return subject.has_tag(Tag.UNKNOWN, Tag.ADJECTIVE, Tag.NUMBER) and not subject.has_tag(
+        Tag.ADVERB
+    )
 
 
 def _is_rejected_alternative(mention: Phrase) -> bool:

@@ -26,6 +26,12 @@ def find_opinion_tags(phrase: Phrase) -> frozenset[Tag]:
         return frozenset({answer_tag})
     if is_advice(phrase):
         return frozenset({Tag.REORDER})
+    if (
+        phrase.has_tag(Tag.RATING_BEFORE)
+        and phrase.find_next().has_tag(Tag.RATING)
+        and not _is_predicate(phrase)
+    ):
+        return frozenset()  # "a solid four"
     # A word such as "nope" or "whatever" is an opinion only as a predicate or a last word.
     is_inside_clause = not _is_predicate(phrase) and phrase.find_next() is not NO_PHRASE
     if phrase.has_tag(*FUNCTION_WORD_TAGS) and is_inside_clause:

@@ -39,11 +39,16 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
     isolation = min(transcript.get_token(start).boundary, transcript.get_token(span.end).boundary)
     is_one_unknown_word = span.end - start == 1 and transcript.has_word_tag(start, Tag.UNKNOWN)
     has_cue_after = transcript.find_end(span.end, Tag.NAME_AFTER) is not None
+    is_prominent = start < OPENING_WORD_COUNT or isolation > Boundary.NONE
     position_score = _sum_evidence(
         (1.0, start < OPENING_WORD_COUNT),
         (0.5, start == 0 or isolation > Boundary.NONE),
         (1.0, isolation == Boundary.SENTENCE and (start == 0 or is_one_unknown_word)),
-        (1.5, has_cue_after or span.end in rating_starts),
+        (
+            1.5,
+            has_cue_after
+            or (span.end in rating_starts and (is_prominent or len(span.indexes) > 1)),
+        ),
     )
     if _has_name_cue(transcript, start):
         # "At Anchor" can only be a name, while "at the anchor" may not be one.

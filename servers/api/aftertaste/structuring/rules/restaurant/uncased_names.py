@@ -43,14 +43,14 @@ def find_uncased_spans(
     transcript: Transcript, starts: list[int], rating_spans: list[Span]
 ) -> Iterator[Span]:
     """Yield the run of words from each start up to the first that cannot be part of a name."""
-    rating_starts = {span.start for span in rating_spans}
+    rating_indexes = {index for span in rating_spans for index in span.indexes}
     for start in starts:
-        if start in rating_starts or not _starts_name(transcript, start):
+        if start in rating_indexes or not _starts_name(transcript, start):
             continue
         end = start + 1
         while (
             end - start < MAX_WORD_COUNT
-            and end not in rating_starts
+            and end not in rating_indexes
             and _continues_name(transcript, start, end)
         ):
             end += 1
@@ -65,6 +65,8 @@ def _find_venue_start(transcript: Transcript, venue_index: int) -> int:
 
 
 def _starts_name(transcript: Transcript, index: int) -> bool:
+    if transcript.has_word_tag(index, Tag.NAME_BEFORE):
+        return False
     if transcript.has_word_tag(index, Tag.VENUE, Tag.NAME_PREFIX, *FOOD_WORD_TAGS, Tag.NOUN):
         return True
     if transcript.has_word_tag(index, Tag.NAME_CONNECTOR):
