@@ -25,6 +25,7 @@ from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 KNOWN_NAME_SCORE = 6.0
 CAPITALIZED_SCORE = 2.0
+CAPITALIZED_RUN_SCORE = 2.5
 SCORE_LOSS_PER_SIMILARITY_POINT = 0.15
 # Capitals show that the writer knew the words, so only a slight misspelling is corrected.
 MIN_CAPITALIZED_SIMILARITY = 90.0
@@ -57,7 +58,9 @@ def propose_candidates(
         if capitalized_span is None or _agrees_with_capitals(transcript, match, capitalized_span):
             yield NameCandidate(match.span, _score_match(transcript, match), match.name)
     for span in capitalized_spans:
-        capital_score = 0.0 if is_ordinary_speech(transcript, span) else CAPITALIZED_SCORE
+        capital_score = CAPITALIZED_SCORE if len(span.indexes) == 1 else CAPITALIZED_RUN_SCORE
+        if is_ordinary_speech(transcript, span):
+            capital_score = 0.0
         yield NameCandidate(span, capital_score + score_form(transcript, span))
     for span in find_uncased_spans(transcript, starts, rating_spans):
         if (

@@ -10,15 +10,13 @@ from aftertaste.structuring.rules.text.tokenizer import Boundary
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 MAX_NAME_WORD_COUNT = 6
-MAX_CAPITALIZED_RATIO = 0.7
 LINK_TAGS = (Tag.NAME_LINK, Tag.NAME_CONNECTOR)
 
 
 def find_capitalized_spans(transcript: Transcript) -> list[Span]:
     """Return the runs of capitalized words, or none if the text is in title or upper case."""
     tokens = transcript.tokens
-    capital_count = sum(token.text[0].isupper() for token in tokens)
-    if len(tokens) > MAX_NAME_WORD_COUNT and capital_count > MAX_CAPITALIZED_RATIO * len(tokens):
+    if len(tokens) > MAX_NAME_WORD_COUNT and not any(token.text[0].islower() for token in tokens):
         return []
     spans: list[Span] = []
     for start in range(len(tokens)):
@@ -38,6 +36,13 @@ def _is_capitalized(transcript: Transcript, index: int) -> bool:
 
 
 def _starts_name(transcript: Transcript, index: int) -> bool:
+    if transcript.tokens[index].text.isdigit():  # "at 54 Mint"
+        has_cue = transcript.is_preceded_by(index, Tag.NAME_BEFORE)
+        return (
+            has_cue
+            and _find_end(transcript, index) > index + 1
+            and _is_capitalized(transcript, index + 1)
+        )
     if not _is_capitalized(transcript, index):
         return False
     if transcript.tokens[index].boundary < Boundary.SENTENCE:
@@ -46,8 +51,13 @@ def _starts_name(transcript: Transcript, index: int) -> bool:
     if _find_end(transcript, index) == index + 1:
         return False
     opening_tags = (*FUNCTION_WORD_TAGS, *OPINION_VERB_TAGS, *TIME_TAGS, Tag.VERB, Tag.TAKEAWAY)
-    is_article = transcript.tokens[index].key == "the"
-    return is_article or not transcript.has_word_tag(index, *opening_tags)
+    is_needed = transcript.tokens[index].key == "the" or _is_bare_venue(transcript, index + 1)
+    return is_needed or not transcript.has_word_tag(index, *opening_tags)
+
+
+def _is_bare_venue(transcript: Transcript, index: int) -> bool:
+    """Tell whether the name would be only "Shack" without the "Love" before it."""
+    return transcript.has_word_tag(index, Tag.VENUE) and _find_end(transcript, index) == index + 1
 
 
 def _find_end(transcript: Transcript, start: int) -> int:

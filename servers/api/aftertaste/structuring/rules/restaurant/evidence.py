@@ -17,6 +17,17 @@ OPENING_WORD_COUNT = 12
 MAX_INTRODUCTION_LENGTH = 6
 COMMON_NOUN_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.PERSON, *TIME_TAGS)
 GENERIC_WORD_TAGS = (Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER, Tag.ADJECTIVE)
+# What follows the name in "Rosetta was lovely" and "Rosetta in Camden".
+SUBJECT_TAIL_TAGS = (Tag.COPULA, Tag.AUXILIARY, Tag.PREPOSITION)
+NON_NAME_TAGS = (
+    Tag.DISH,
+    Tag.FOOD_MODIFIER,
+    Tag.NOT_RESTAURANT,
+    Tag.PERSON,
+    Tag.ADVERB,
+    Tag.BAD_QUALITY,
+    *TIME_TAGS,
+)
 COMMENT_TAGS = (Tag.REMARK, Tag.WHOLE_MEAL, Tag.ASPECT, *OPINION_TAGS)
 
 
@@ -51,6 +62,8 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
         ),
     )
     if _has_name_cue(transcript, start):
+        if transcript.is_preceded_by(start, Tag.WEAK_DINE_IN):  # "dinner at"
+            position_score += 1.0
         # "At Anchor" can only be a name, while "at the anchor" may not be one.
         return position_score + (3.0 if start == span.start else 2.0)
 
@@ -60,13 +73,20 @@ def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -
         transcript.is_followed_by(span.end, Tag.TOPIC, Tag.PERSON)  # "Sam's birthday"
     )
     return position_score + _sum_evidence(
+        (
+            1.0,
+            start == 0
+            and is_one_unknown_word
+            and transcript.is_followed_by(span.end, *SUBJECT_TAIL_TAGS),
+        ),
         (-2.0, is_owner),
+        (-3.0, transcript.has_word_tag(span.end - 1, Tag.STREET) and start > 0),
         (-2.0, start == span.start and transcript.is_preceded_by(start, Tag.DETERMINER)),
         (1.0, transcript.is_preceded_by(start, Tag.WEAK_NAME_BEFORE)),
-        (-1.0 if is_business_like else -2.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
-        (-2.0, transcript.is_preceded_by(start, Tag.EATEN) and start < span.start),
+        (-1.0 if is_business_like else -3.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
+        (-4.0, transcript.is_preceded_by(start, Tag.EATEN) and start < span.start),
         (-2.0, transcript.is_followed_by(span.end, *FOOD_HEAD_TAGS)),
-        (-1.5, has_food and transcript.is_followed_by(span.end, Tag.COPULA, Tag.AUXILIARY)),
+        (-2.0, has_food and transcript.is_followed_by(span.end, Tag.COPULA, Tag.AUXILIARY)),
     )
 
 
@@ -74,12 +94,8 @@ def is_listed_phrase(transcript: Transcript, span: Span) -> bool:
     """Tell whether `span` is known as something else: "Pad Thai", "Deliveroo", "Mum"."""
     start = span.start + (transcript.tokens[span.start].key == "the")
     tags = transcript.get_tags(start, span.end)
-    is_possessive = transcript.tokens[span.end - 1].is_possessive
-    return (
-        not tags.isdisjoint({Tag.DISH, Tag.FOOD_MODIFIER, Tag.NOT_RESTAURANT, *TIME_TAGS})
-        or (Tag.PERSON in tags and not is_possessive)
-        or (transcript.find_end(start, Tag.DISH) or 0) > span.end
-    )
+    starts_longer_dish = (transcript.find_end(start, Tag.DISH) or 0) > span.end
+    return starts_longer_dish or not tags.isdisjoint(NON_NAME_TAGS)
 
 
 def has_only_food(transcript: Transcript, span: Span) -> bool:
@@ -119,7 +135,9 @@ def is_ordinary_speech(transcript: Transcript, span: Span) -> bool:
             transcript.has_word_tag(index, *GENERIC_WORD_TAGS) for index in span.indexes
         )
         return is_generic and (
-            has_article or (not has_cue and transcript.has_word_tag(first, Tag.TOPIC))
+            has_article
+            or transcript.has_word_tag(last, Tag.UNNAMED_VENUE)
+            or (not has_cue and transcript.has_word_tag(first, Tag.TOPIC))
         )
     if transcript.has_word_tag(last, *COMMON_NOUN_TAGS):
         is_time = has_cue and transcript.has_word_tag(first, Tag.NUMBER)  # "at eight party of"
@@ -139,11 +157,14 @@ def _is_generic_venue(transcript: Transcript, span: Span) -> bool:
 
 
 def _is_comment(transcript: Transcript, span: Span) -> bool:
-    """Recognize "lovely room" and "food and service"."""
+    """Recognize "lovely room", "phenomenal soup" and "food and service"."""
     first, last = span.indexes[0], span.indexes[-1]
-    return transcript.has_word_tag(first, *COMMENT_TAGS) and (
-        transcript.has_word_tag(first + 1, Tag.AND)
-        or transcript.has_word_tag(last, Tag.TOPIC, Tag.GENERIC_VENUE, Tag.WHOLE_MEAL)
+    if not transcript.has_word_tag(first, *COMMENT_TAGS):
+        return False
+    is_capitalized = transcript.tokens[last].text.istitle()
+    return transcript.has_word_tag(first + 1, Tag.AND) or (
+        transcript.has_word_tag(last, *COMMON_NOUN_TAGS)
+        or (not is_capitalized and transcript.has_word_tag(last, Tag.NUMBER, *FOOD_HEAD_TAGS))
     )
 
 

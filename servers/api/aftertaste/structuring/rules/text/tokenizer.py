@@ -50,7 +50,7 @@ def tokenize_text(text: str) -> list[Token]:
     follows_hesitation = False
     for match in WORD_PATTERN.finditer(text):
         gap_boundary = _classify_gap(text[gap_offset : match.start()])
-        if tokens and tokens[-1].key in TITLE_ABBREVIATIONS:
+        if tokens and _is_abbreviation(tokens[-1]):
             gap_boundary = Boundary.NONE
         # The two commas around a hesitation ("the lamb, um, kofta") separate nothing.
         if follows_hesitation and boundary == gap_boundary == Boundary.COMMA:
@@ -78,6 +78,11 @@ def _normalize_word(word: str) -> list[str]:
     if lowercase_word.isascii() and lowercase_word.replace(".", "").isalnum():
         return [lowercase_word]
     return build_name_key(word).split() if any(map(str.isalnum, word)) else []
+
+
+def _is_abbreviation(token: Token) -> bool:
+    is_initial = len(token.text) == 1 and token.text.isupper() and token.key not in ("i", "a")
+    return is_initial or token.key in TITLE_ABBREVIATIONS
 
 
 def _classify_gap(gap: str) -> Boundary:
