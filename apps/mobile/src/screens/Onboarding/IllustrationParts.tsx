@@ -4,6 +4,11 @@ import { Icon } from '../../components/Icon';
 import type { IconName } from '../../components/icons';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
+export interface IllustrationProps {
+  /** Omits details, so that the illustration and the text fit on a short screen. */
+  isCompact: boolean;
+}
+
 /** The lavender panel of a card. Screen readers get `label` instead of its example content. */
 export function IllustrationPanel({ label, children }: ViewProps & { label: string }) {
   return (
@@ -31,7 +36,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: 20,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.lg,
     borderRadius: 28,
     borderWidth: 1,
     borderColor: colors.aiBorder,

@@ -6,8 +6,8 @@ import { spacing, useIsLargeText } from '../../theme';
 import { IconDisc } from './IllustrationParts';
 import type { OnboardingCard } from './onboardingCards';
 
-/** On a shorter screen, an illustration above the text would push the text out of view. */
-const MIN_HEIGHT_FOR_LEADING_ILLUSTRATION = 720;
+/** On a shorter screen, a full illustration would push the text out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 740;
 
 interface OnboardingPageProps {
   card: OnboardingCard;
@@ -20,27 +20,29 @@ export function OnboardingPage({ card, isCurrent, children }: OnboardingPageProp
   const { title, message, icon, Illustration } = card;
   const { width, height, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isShort = height / fontScale < MIN_HEIGHT_FOR_LEADING_ILLUSTRATION;
+  const isShort = height < MIN_FULL_LAYOUT_HEIGHT;
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
-      <ScrollView contentContainerStyle={styles.content}>
-        {isLargeText ? <IconDisc icon={icon} /> : !isShort && <Illustration />}
+    <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
+      <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
+        {!isLargeText && <Illustration isCompact={height / fontScale < MIN_FULL_LAYOUT_HEIGHT} />}
+        {isLargeText && !isShort && <IconDisc icon={icon} />}
         <View style={styles.text}>
           <PageIntroduction title={title} message={message} />
           {children}
         </View>
-        {!isLargeText && isShort && <Illustration />}
       </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { height: '100%' },
   content: {
     flexGrow: 1,
     gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.sm,
   },
+  shortContent: { gap: spacing.lg, paddingVertical: 0 },
   text: { gap: spacing.sm },
 });

@@ -4,8 +4,9 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { createThemedStyles, radii, spacing, useColors } from '../../theme';
-import { IconDisc, IllustrationPanel } from './IllustrationParts';
+import { IconDisc, IllustrationPanel, type IllustrationProps } from './IllustrationParts';
 
+const LABEL = 'Your phone keeps your notebook. The AI service keeps none of it.';
 const PHONE_HEIGHT = 168;
 
 /** A phone that shows three restaurant rows. */
@@ -67,10 +68,21 @@ function PartCaption({ title, detail }: { title: string; detail: string }) {
   );
 }
 
-export function PrivacyIllustration() {
+export function PrivacyIllustration({ isCompact }: IllustrationProps) {
   const styles = useStyles();
+  if (isCompact) {
+    return (
+      <IllustrationPanel label={LABEL}>
+        <View style={styles.compactDiagram}>
+          <IconDisc icon="lock" />
+          <ExchangeArrows />
+          <IconDisc icon="ai" />
+        </View>
+      </IllustrationPanel>
+    );
+  }
   return (
-    <IllustrationPanel label="Your phone keeps your notebook. The AI service keeps none of it.">
+    <IllustrationPanel label={LABEL}>
       <View style={styles.diagram}>
         <View style={styles.part}>
           <View>
@@ -79,7 +91,7 @@ export function PrivacyIllustration() {
               <Icon name="lock" size={17} color="onPrimary" maxScale={1} />
             </View>
           </View>
-          <PartCaption title="Your phone" detail="Keeps it all" />
+          <PartCaption title="Your phone" detail="Keeps everything" />
         </View>
         <View style={styles.drawing}>
           <ExchangeArrows />
@@ -88,7 +100,7 @@ export function PrivacyIllustration() {
           <View style={styles.drawing}>
             <IconDisc icon="ai" />
           </View>
-          <PartCaption title="AI service" detail="Keeps none" />
+          <PartCaption title="AI service" detail="Keeps nothing" />
         </View>
       </View>
     </IllustrationPanel>
@@ -97,6 +109,7 @@ export function PrivacyIllustration() {
 
 const useStyles = createThemedStyles((colors) => ({
   diagram: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-start' },
+  compactDiagram: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   part: { flex: 1, alignItems: 'center', gap: spacing.md },
   drawing: { height: PHONE_HEIGHT, justifyContent: 'center' },
   lock: {

@@ -5,7 +5,12 @@ import { DishBadges } from '../../components/DishBadges';
 import { Icon } from '../../components/Icon';
 import { StarRow } from '../../components/StarRow';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import { IconDisc, IllustrationPanel, RaisedCard } from './IllustrationParts';
+import {
+  IconDisc,
+  IllustrationPanel,
+  RaisedCard,
+  type IllustrationProps,
+} from './IllustrationParts';
 
 const QUOTATION = '“Blue Lantern, four stars. Dumplings great, skip the noodles.”';
 /** From the outer end of the waveform to the microphone. */
@@ -26,7 +31,7 @@ function HalfWaveform({ isMirrored = false }: { isMirrored?: boolean }) {
   );
 }
 
-export function VoiceIllustration() {
+export function VoiceIllustration({ isCompact }: IllustrationProps) {
   return (
     <IllustrationPanel label={`Example: saying ${QUOTATION} fills in a review.`}>
       <View style={styles.microphone}>
@@ -34,10 +39,14 @@ export function VoiceIllustration() {
         <IconDisc icon="microphone" />
         <HalfWaveform isMirrored />
       </View>
-      <AppText preset="quote" isCentered style={styles.quotation}>
-        {QUOTATION}
-      </AppText>
-      <Icon name="arrowDown" color="aiTitle" />
+      {!isCompact && (
+        <>
+          <AppText preset="quote" isCentered style={styles.quotation}>
+            {QUOTATION}
+          </AppText>
+          <Icon name="arrowDown" color="aiTitle" />
+        </>
+      )}
       <RaisedCard>
         <View style={styles.titleLine}>
           <AppText preset="rowTitle">Blue Lantern</AppText>

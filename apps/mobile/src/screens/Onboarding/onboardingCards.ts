@@ -2,13 +2,14 @@ import type { ComponentType } from 'react';
 
 import type { IconName } from '../../components/icons';
 import { AdvisorIllustration } from './AdvisorIllustration';
+import type { IllustrationProps } from './IllustrationParts';
 import { PrivacyIllustration } from './PrivacyIllustration';
 import { VoiceIllustration } from './VoiceIllustration';
 
 export interface OnboardingCard {
   title: string;
   message: string;
-  Illustration: ComponentType;
+  Illustration: ComponentType<IllustrationProps>;
   /** Replaces the illustration when the text is large. */
   icon: IconName;
 }
@@ -29,7 +30,7 @@ export const ONBOARDING_CARDS: OnboardingCard[] = [
     icon: 'ai',
   },
   {
-    title: 'Your notebook stays yours',
+    title: 'Your notebook stays on your phone',
     message:
       'No account, no ads. Audio and text go to our AI service to write reviews, summaries and answers, and aren’t kept there.',
     Illustration: PrivacyIllustration,

@@ -47,7 +47,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     icon: 'clock',
     paragraphs: [
       'No audio and no text: both are gone as soon as it has answered, and neither is used to train AI.',
-      'Like any website, it sees your internet address. To limit abuse it counts requests under a scrambled form of that address, and deletes the count just after the minute ends. It also keeps hourly totals of requests and processing time, which say nothing about who made them.',
+      'Like any online service, it sees your internet address. To limit abuse it counts requests under a scrambled form of that address, and deletes the count just after the minute ends. It also keeps hourly totals of requests and processing time, which say nothing about who made them.',
     ],
   },
   {

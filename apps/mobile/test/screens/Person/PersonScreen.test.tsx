@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ReviewValues } from '../../../src/domain/validation';
+import { getRowTitles, pressButton, pressControl } from '../../support/notebookActions';
+import { createTestDevice } from '../../support/renderApp';
+import { addReview, buildDish } from '../../support/reviewBuilders';
+import { launchOnTab } from '../../support/tabActions';
+
+const MAYA_REVIEW = {
+  forWhom: 'Maya',
+  dishes: [buildDish('Noodles', 'disliked'), buildDish('Dumplings', 'liked')],
+};
+const TOM_REVIEW = { restaurantName: 'Padella', forWhom: 'Tom', dishes: [buildDish('Pici')] };
+
+async function openMaya(...reviews: Partial<ReviewValues>[]): Promise<void> {
+  const device = await createTestDevice();
+  for (const review of reviews) {
+    await addReview(device.database, review);
+  }
+  await launchOnTab(device, 'Search');
+  await pressButton('Maya');
+  await screen.findByRole('heading', { name: 'Maya' });
+}
+
+test('the person’s own dishes are grouped by verdict', async () => {
+  await openMaya(MAYA_REVIEW, TOM_REVIEW);
+
+  expect(getRowTitles(/ · once$/)).toEqual(['Dumplings', 'Noodles']);
+  expect(screen.getByRole('heading', { name: 'Liked · 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Disliked · 1' })).toBeOnTheScreen();
+});
+
+test('a dish opens its restaurant', async () => {
+  await openMaya(MAYA_REVIEW);
+
+  await pressButton(/^Dumplings, Liked, Blue Lantern/);
+
+  expect(await screen.findByRole('heading', { name: 'Blue Lantern' })).toBeOnTheScreen();
+});
+
+test('Reviews lists only the person’s reviews', async () => {
+  await openMaya(MAYA_REVIEW, TOM_REVIEW);
+
+  await pressControl('radio', 'Reviews');
+
+  await screen.findByLabelText(/, 4 stars/);
+  expect(getRowTitles(/, 4 stars/)).toEqual(['Blue Lantern']);
+});
+
+test('a person without dishes has an empty state', async () => {
+  await openMaya({ forWhom: 'Maya' });
+
+  expect(screen.getByText('No dishes yet')).toBeOnTheScreen();
+});
+
+test('deleting the person’s last review is explained', async () => {
+  await openMaya(MAYA_REVIEW);
+  await pressControl('radio', 'Reviews');
+  await pressButton(/^Blue Lantern, 4 stars/);
+
+  await pressButton(/^Delete/);
+
+  expect(await screen.findByText('No reviews left')).toBeOnTheScreen();
+});
