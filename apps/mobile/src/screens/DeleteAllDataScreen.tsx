@@ -32,7 +32,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
           message={
             isSyncEnabled
               ? `This phone is clear. ${cloudName} and your other phones follow as they sync.`
-              : 'This phone is clear, and ready for your next meal.'
+              : 'Ready for your next meal.'
           }
         />
       </ScreenLayout>
@@ -49,7 +49,6 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
       footer={
         <Button
           variant="destructive"
-          icon="delete"
           label={isSyncEnabled ? 'Delete from every device' : 'Delete from this phone'}
           isDisabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
           isBusy={deleteAllData.isPending}
@@ -62,7 +61,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
         Delete all data
       </AppText>
       <AppText color="textSecondary">
-        This can’t be undone. To keep a copy of your reviews, export them from Settings first.
+        This can’t be undone. To keep a copy, export your reviews first.
       </AppText>
       <DeletionScopeCard isSyncEnabled={isSyncEnabled} />
       <TextField

@@ -27,7 +27,7 @@ export function SyncSection() {
       <SwitchRow
         icon="cloud"
         title={`Sync with ${cloudName}`}
-        subtitle={isEnabled ? 'The same reviews on all your phones' : 'Off'}
+        subtitle={isEnabled ? 'On' : 'Off'}
         isOn={isEnabled}
         onChange={(isOn) => setSyncEnabled.mutate(isOn)}
       />
@@ -55,5 +55,5 @@ export function SyncSection() {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.md },
+  details: { gap: spacing.md, marginTop: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
 import { formatTimestamp } from '../../domain/dates';
+import { useIsOnline } from '../../hooks/connectivity';
 import { useSettings } from '../../hooks/settings';
 import { useCloudProvider, useRequestSync } from '../../hooks/sync';
 import type { SyncStatus } from '../../sync/SyncStatus';
@@ -39,16 +40,20 @@ export function SyncStatusCard({ status, onRequestAccess }: SyncStatusCardProps)
   const provider = useCloudProvider();
   const lastSyncAt = useSettings().data?.lastSyncAt;
   const requestSync = useRequestSync();
+  const isOnline = useIsOnline();
   const isLargeText = useIsLargeText();
 
   const problem =
     status.state === 'unavailable' ? getUnavailableMessage(status.reason, provider) : null;
-  const title = status.state === 'syncing' ? 'Syncing…' : 'Up to date';
+  const isSyncing = status.state === 'syncing';
+  const hasInvalidFile = status.state === 'upToDate' && status.hasInvalidFile;
+  const syncedTitle = hasInvalidFile ? 'Partly up to date' : 'Up to date';
+  const title = isSyncing ? 'Syncing…' : syncedTitle;
 
   return (
     <Card style={styles.card}>
       <View role="status" aria-live="polite" style={styles.summary}>
-        {!isLargeText && <StatusTile state={status.state} />}
+        {!isLargeText && <StatusTile state={hasInvalidFile ? 'unavailable' : status.state} />}
         <View style={styles.text}>
           <AppText preset="bodyStrong">{problem ? `Unavailable: ${problem.cause}` : title}</AppText>
           <AppText preset="caption" color="textSecondary">
@@ -57,7 +62,7 @@ export function SyncStatusCard({ status, onRequestAccess }: SyncStatusCardProps)
         </View>
       </View>
       {problem && <AppText style={styles.detail}>{problem.remedy}</AppText>}
-      {status.state === 'upToDate' && status.hasInvalidFile && (
+      {hasInvalidFile && (
         <AppText style={styles.detail}>
           The copy from another phone couldn’t be read. Open Aftertaste there to send it again.
         </AppText>
@@ -70,7 +75,7 @@ export function SyncStatusCard({ status, onRequestAccess }: SyncStatusCardProps)
           label="Sync now"
           icon="retry"
           onPress={requestSync}
-          isDisabled={status.state === 'syncing'}
+          isDisabled={isSyncing || !isOnline}
         />
       )}
     </Card>

@@ -1,0 +1,90 @@
+import { expect, test as baseTest, type Page } from '@playwright/test';
+
+import { answerDialog, getButton, getText, openApp, openTab } from './support/app';
+import {
+  confirmDeleteAllData,
+  createDriveAccount,
+  openDeleteAllData,
+  openSyncedDevice,
+  setDriveControls,
+  syncNow,
+  waitForUpload,
+} from './support/sync';
+
+const LATEST_NOTES = 'Book the window table. It fills up by seven on Fridays.';
+
+/** Device A has the sample notebook, and device B has received it through the Drive stand-in. */
+const test = baseTest.extend<{ devices: { deviceA: Page; deviceB: Page; driveAccount: string } }>({
+  devices: async ({ page: deviceA, browser }, provideFixture) => {
+    const driveAccount = createDriveAccount();
+    await setDriveControls(deviceA, driveAccount, { maxPageSize: 1 });
+    await openSyncedDevice(deviceA, { notebook: 'sample', driveAccount });
+    const contextB = await browser.newContext();
+    const deviceB = await contextB.newPage();
+    await openSyncedDevice(deviceB, { notebook: 'empty', driveAccount });
+    await provideFixture({ deviceA, deviceB, driveAccount });
+    await contextB.close();
+  },
+});
+
+async function openBlueLanternReviews(page: Page) {
+  await openTab(page, 'Restaurants');
+  await getButton(page, /^Blue Lantern/).click();
+  await page.getByRole('tab', { name: /^Reviews/ }).click();
+}
+
+test('acceptance 11: a review deleted on device A disappears on device B after sync', async ({
+  devices: { deviceA, deviceB },
+}) => {
+  await openBlueLanternReviews(deviceB);
+  await expect(getText(deviceB, LATEST_NOTES)).toBeVisible();
+
+  await openBlueLanternReviews(deviceA);
+  await getText(deviceA, LATEST_NOTES).click();
+  await getButton(deviceA, 'Delete review').click();
+  await Promise.all([waitForUpload(deviceA), answerDialog(deviceA, 'Delete')]);
+
+  // Reconnecting starts a sync while the list stays open.
+  await deviceB.context().setOffline(true);
+  await deviceB.context().setOffline(false);
+
+  await expect(deviceB.getByRole('tab', { name: 'Reviews 2' })).toBeVisible();
+  await expect(getText(deviceB, LATEST_NOTES)).toBeHidden();
+});
+
+test('a voice review from another device says where its recording is', async ({
+  devices: { deviceB },
+}) => {
+  await openBlueLanternReviews(deviceB);
+
+  await getText(deviceB, LATEST_NOTES).click();
+
+  await expect(getText(deviceB, 'The recording is on the phone that made it.')).toBeVisible();
+});
+
+test('Delete all data with sync on empties the other device', async ({
+  devices: { deviceA, deviceB },
+}) => {
+  await openDeleteAllData(deviceA);
+  await Promise.all([waitForUpload(deviceA), confirmDeleteAllData(deviceA)]);
+
+  await syncNow(deviceB);
+
+  await openTab(deviceB, 'Restaurants');
+  await expect(getText(deviceB, /^No restaurants yet/)).toBeVisible();
+});
+
+test('after Delete all data with sync off, turning sync on restores the notebook', async ({
+  devices: { deviceB, driveAccount },
+}) => {
+  await deviceB.getByRole('switch', { name: 'Sync with Google Drive' }).click();
+  await openDeleteAllData(deviceB);
+  await confirmDeleteAllData(deviceB);
+  await openApp(deviceB, { driveAccount });
+  await expect(getText(deviceB, /^No restaurants yet/)).toBeVisible();
+
+  await openSyncedDevice(deviceB, { driveAccount });
+
+  await openTab(deviceB, 'Restaurants');
+  await expect(getButton(deviceB, /^Blue Lantern/)).toBeVisible();
+});
