@@ -14,6 +14,9 @@ import pytest
         ("A solid four.", 4),
         ("Three and a half stars.", 4),
         ("Full marks.", 5),
+        ("The soup was good. Four from me.", 4),
+        ("The soup was good. Maybe three?", 3),
+        ("Five big stars.", 5),
     ],
 )
 def test_reads_a_phrasing(parse_text, transcript, expected_rating):
@@ -39,6 +42,9 @@ def test_reads_a_misheard_rating(parse_text, transcript, expected_rating):
         "Five stars, actually make that three stars.",
         "It would have been five stars, but it's three stars.",
         "Three stars. Google says five stars.",
+        "I give it three stars, Sam would give it five stars.",
+        "Four stars, minus one for the wait, so three.",
+        "Three stars. No one else was there.",
         "Three stars overall. One star for the service.",
     ],
 )
@@ -54,6 +60,8 @@ def test_keeps_the_rating_that_the_diner_means(parse_text, transcript):
         "The soup in this five star hotel was bad.",
         "The soup was good. Seven stars.",
         "The soup gets five stars.",
+        "Soup, five stars. Pie, two stars.",
+        "The soup was good, four out of five of us loved it.",
     ],
 )
 def test_leaves_the_rating_blank(parse_text, transcript):

@@ -49,7 +49,7 @@ def is_accompaniment(transcript: Transcript, previous: Phrase, mention: Phrase) 
     if previous is NO_PHRASE or is_eaten(transcript, mention):
         return False
     if not governor.has_tag(Tag.ACCOMPANIMENT):
-        return _completes_description(transcript, mention) and not is_subject(mention)
+        return _completes_description(transcript, mention) and find_copula(mention) is NO_PHRASE
     if governor.find_previous() is previous:
         return True
     has_own_opinion = (

@@ -79,7 +79,7 @@ def _is_bad_predicate(phrase: Phrase) -> bool:
     if phrase.key == "all":
         filler = phrase.find_next()
         return filler.has_tag(*MENTION_TAGS) and not is_subject(filler)
-    if phrase.key == "like":
+    if phrase.key in ("like", "of"):
         complement = phrase.find_next(Tag.DETERMINER, *DEGREE_TAGS)
         harmless_tags = (Tag.PERSON, Tag.NUMBER, Tag.RATING, *OPINION_TAGS)
         return complement is not NO_PHRASE and not complement.has_tag(*harmless_tags)
@@ -105,10 +105,14 @@ def _is_unlisted_fault(phrase: Phrase) -> bool:
 
 
 def _read_answer(phrase: Phrase) -> Tag | None:
-    """Recognize the verdicts in "Dumplings, yes. Noodles, no." and in "but it was not"."""
-    if phrase.find_next(across=Boundary.COMMA) is not NO_PHRASE:
+    """Recognize the verdicts in "Dumplings, yes", "Noodles, no", "but I did" and "it was not"."""
+    next_phrase = phrase.find_next(across=Boundary.COMMA)
+    precedes_rating = next_phrase.has_tag(Tag.RATING) and phrase.find_previous().key == "did"
+    if next_phrase is not NO_PHRASE and not precedes_rating:
         return None
     if phrase.key == "not" and phrase.find_previous().has_tag(Tag.COPULA, Tag.AUXILIARY):
         return Tag.DISLIKED
+    if phrase.key in ("did", "was", "were") and phrase.find_previous().find_previous().key == "but":
+        return Tag.LIKED
     follows_dish = phrase.find_previous(across=Boundary.COMMA).has_tag(Tag.DISH_MENTION)
     return TAG_BY_ANSWER.get(phrase.key) if follows_dish else None

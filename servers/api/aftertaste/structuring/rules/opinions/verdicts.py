@@ -7,7 +7,7 @@ from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.dishes.collection import Dish
 from aftertaste.structuring.rules.opinions.reading import OPPOSITE_VERDICTS, Opinion
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.text.syntax import find_copula, find_governor
+from aftertaste.structuring.rules.text.syntax import LEAD_TAGS, find_copula, find_governor
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.rules.text.tokenizer import Boundary
 
@@ -49,16 +49,24 @@ def _guess_verdict(
 ) -> Verdict:
     """Judge a dish that is described in words that the lexicon lacks."""
     mention = dish.mentions[-1]
-    predicate = mention.find_next(
-        Tag.COPULA, Tag.AUXILIARY, Tag.SUBJECT_PRONOUN, Tag.ADVERB, across=Boundary.COMMA
-    )
-    if predicate.has_tag(Tag.NEGATION):
+    governor = find_governor(mention)
+    if len(dish.mentions) > 1 and mention.find_previous(Tag.ADVERB).has_tag(Tag.COPULA):
+        return "neutral"  # "The rice was just rice."
+    if _has_negation_nearby(mention):
         return "disliked"
-    if previous_verdict and find_governor(mention).has_tag(Tag.CONTRAST):
+    if previous_verdict and governor.has_tag(Tag.CONTRAST):
         return OPPOSITE_VERDICTS[previous_verdict]
-    if previous_verdict and find_governor(mention).has_tag(Tag.AND):
+    if previous_verdict and governor.has_tag(Tag.AND):
         return previous_verdict
     return visit_verdict or "neutral"
+
+
+def _has_negation_nearby(mention: Phrase) -> bool:
+    """Recognize "the soup did not [travel]" and "I would not [queue] for the soup"."""
+    verb_tags = (Tag.COPULA, Tag.AUXILIARY, Tag.SUBJECT_PRONOUN, Tag.ADVERB)
+    after = mention.find_next(*verb_tags, across=Boundary.COMMA)
+    before = mention.find_previous(*LEAD_TAGS, Tag.PREPOSITION, Tag.VERB, Tag.ADVERB, Tag.UNKNOWN)
+    return after.has_tag(Tag.NEGATION) or before.has_tag(Tag.NEGATION)
 
 
 def _explain_rating(rating: int | None, stated_verdicts: set[Verdict | None]) -> Verdict | None:
@@ -67,6 +75,8 @@ def _explain_rating(rating: int | None, stated_verdicts: set[Verdict | None]) ->
         return "neutral" if "disliked" in stated_verdicts else "disliked"
     if rating == NEUTRAL_RATING and "disliked" in stated_verdicts:
         return "liked"
+    if rating == NEUTRAL_RATING + 1 and stated_verdicts - {None} == {"liked"}:
+        return "neutral"
     return _convert_rating(rating)
 
 
@@ -88,12 +98,14 @@ def _convert_rating(rating: int | None) -> Verdict | None:
 
 
 def _is_described(dish: Dish) -> bool:
-    """Tell whether the dish is the subject of a remark in which no opinion was recognized."""
-    mention = dish.mentions[0]
+    """Tell whether the dish is the topic of a remark in which no opinion was recognized."""
+    mention = dish.mentions[-1]
     governor = find_governor(mention)
-    if dish.opinions or mention.has_tag(Tag.UNLISTED) or governor.has_tag(Tag.PREPOSITION):
+    if dish.opinions or mention.has_tag(Tag.UNLISTED):
         return False
-    if find_copula(mention) is not NO_PHRASE:
+    if governor.has_tag(Tag.PREPOSITION):
+        return mention.find_previous().key == "the" and governor.key in ("for", "about", "near")
+    if find_copula(mention) is not NO_PHRASE or len(dish.mentions) > 1:
         return True
     is_introduced = governor is NO_PHRASE or mention.find_previous().key == "the"
     return is_introduced and not dish.is_eaten and not _names_cuisine(mention)
