@@ -90,7 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.background },
   actions: { flexDirection: 'row' },
   action: {
-    width: 76,
+    width: 88,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/Button';
+import { IconButton } from '../components/IconButton';
+import { PageHeader } from '../components/PageHeader';
 import { QueryFallback } from '../components/QueryFallback';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
@@ -9,16 +12,34 @@ import { useSettings } from '../hooks/settings';
 import type { TabScreenProps } from '../navigation/routes';
 import { MIN_TOUCH_SIZE, spacing, useIsLargeText } from '../theme';
 import { HomeBanners } from './Home/HomeBanners';
-import { HomeHeader } from './Home/HomeHeader';
 import { RestaurantList } from './Home/RestaurantList';
+import { SortMenu } from './Home/SortMenu';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const isLargeText = useIsLargeText();
   const settings = useSettings().data;
   const countsQuery = useRestaurantCounts(settings?.hideClosed ?? false);
   const counts = countsQuery.data;
+  const [isSortMenuOpen, setIsSortMenuOpen] = useState(false);
 
-  const header = <HomeHeader isSortable={counts?.total !== 0} />;
+  const header = (
+    <PageHeader title="Restaurants">
+      <IconButton
+        icon="add"
+        label="Add a restaurant"
+        fill="surface"
+        onPress={() => navigation.navigate('RestaurantEditor', {})}
+      />
+      {counts?.total !== 0 && (
+        <IconButton
+          icon="sort"
+          label="Sort"
+          fill="surface"
+          onPress={() => setIsSortMenuOpen(true)}
+        />
+      )}
+    </PageHeader>
+  );
   const footer = (
     <View style={styles.buttons}>
       <Button
@@ -41,6 +62,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     return (
       <ScreenLayout isScrollable={false} header={!isLargeText && header} footer={footer}>
         <RestaurantList view={settings} counts={counts} header={isLargeText && header} />
+        {isSortMenuOpen && (
+          <SortMenu currentSort={settings.homeSort} onClose={() => setIsSortMenuOpen(false)} />
+        )}
       </ScreenLayout>
     );
   }

@@ -51,7 +51,7 @@ export function ReviewDetailScreen({ navigation, route }: StackScreenProps<'Revi
       <MissingRecordScreen
         query={reviewQuery}
         title="This review is gone"
-        message="It was deleted, here or on another of your phones."
+        message="It was deleted, here or on another phone."
       />
     );
   }

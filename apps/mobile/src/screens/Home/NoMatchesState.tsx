@@ -15,11 +15,7 @@ export function NoMatchesState({ view }: { view: HomeView }) {
     <StateView
       icon={view.homeFilter === 'all' ? 'closed' : view.homeFilter}
       title={titles[view.homeFilter]}
-      message={
-        view.hideClosed
-          ? 'Nothing matches, and closed places are hidden.'
-          : 'Nothing in your notebook matches this filter.'
-      }
+      message={view.hideClosed ? 'Closed places are hidden.' : undefined}
     >
       <Button
         label="Show all restaurants"

@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { PressableArea } from '../../components/PressableArea';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, spacing, useIsLargeText } from '../../theme';
 
 export type DetailTab = 'dishes' | 'reviews' | 'statistics';
 
@@ -13,57 +13,54 @@ interface DetailTabBarProps {
   onSelect: (tab: DetailTab) => void;
 }
 
-/** Underlined tabs, which scroll sideways when large text makes them wider than the screen. */
+/** Underlined tabs. With large text they leave out their counts, so that all three fit. */
 export function DetailTabBar({ selectedTab, dishCount, reviewCount, onSelect }: DetailTabBarProps) {
   const styles = useStyles();
-  const tabs: { tab: DetailTab; label: string }[] = [
-    { tab: 'dishes', label: dishCount ? `Dishes ${dishCount}` : 'Dishes' },
-    { tab: 'reviews', label: `Reviews ${reviewCount}` },
-    { tab: 'statistics', label: 'Statistics' },
+  const isLargeText = useIsLargeText();
+  const tabs: { tab: DetailTab; title: string; count?: number }[] = [
+    { tab: 'dishes', title: 'Dishes', count: dishCount },
+    { tab: 'reviews', title: 'Reviews', count: reviewCount },
+    { tab: 'statistics', title: 'Statistics' },
   ];
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ tab, label }) => (
+    <View role="tablist" style={styles.bar}>
+      {tabs.map(({ tab, title, count }) => {
+        const isSelected = tab === selectedTab;
+        const label = count ? `${title} ${count}` : title;
+        return (
           <PressableArea
             key={tab}
             role="tab"
             label={label}
-            aria-selected={tab === selectedTab}
+            aria-selected={isSelected}
             onPress={() => onSelect(tab)}
             style={styles.tab}
           >
-            <AppText preset="tabTitle" color={tab === selectedTab ? 'primary' : 'textSecondary'}>
-              {label}
+            <AppText preset="tabTitle" color={isSelected ? 'primary' : 'textSecondary'} isCentered>
+              {isLargeText ? title : label}
             </AppText>
-            {tab === selectedTab && <View style={styles.underline} />}
+            {isSelected && <View style={styles.underline} />}
           </PressableArea>
-        ))}
-      </View>
-    </ScrollView>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    flexGrow: 0,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
     backgroundColor: colors.background,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
-  content: { flexGrow: 1 },
-  tabs: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
-  tab: { flexGrow: 1, alignItems: 'center', padding: spacing.md },
+  tab: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
   underline: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
     bottom: 0,
     height: 3,
     borderTopLeftRadius: 3,

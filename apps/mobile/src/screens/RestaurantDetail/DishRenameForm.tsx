@@ -54,10 +54,7 @@ export function DishRenameForm({ restaurantId, dish, dishes, onDone }: DishRenam
         returnKeyType="done"
       />
       {mergeTarget ? (
-        <Banner
-          icon="info"
-          message={`You already have ${mergeTarget.name} here. The two will become one dish.`}
-        />
+        <Banner icon="info" message={`This merges it with ${mergeTarget.name}.`} />
       ) : (
         <AppText preset="caption" color="textSecondary">
           This changes {formatCount(dish.entryCount, 'review')}. To merge two spellings, type the

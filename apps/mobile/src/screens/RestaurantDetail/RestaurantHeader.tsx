@@ -9,10 +9,12 @@ import type { RestaurantListing } from '../../domain/types';
 import { spacing, useIsLargeText, type TextPreset } from '../../theme';
 
 const MAX_PAGE_TITLE_LENGTH = 28;
+const MAX_PAGE_TITLE_WORD_LENGTH = 10;
 
-/** A long name takes a smaller style, so that it does not fill the screen. */
+/** A long name takes a smaller style, so that it neither fills the screen nor breaks a word. */
 export function getNamePreset(name: string): TextPreset {
-  return name.length > MAX_PAGE_TITLE_LENGTH ? 'heading' : 'pageTitle';
+  const hasLongWord = name.split(' ').some((word) => word.length > MAX_PAGE_TITLE_WORD_LENGTH);
+  return hasLongWord || name.length > MAX_PAGE_TITLE_LENGTH ? 'longTitle' : 'pageTitle';
 }
 
 export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing }) {

@@ -9,6 +9,7 @@ import { spacing } from '../../theme';
 import { DetailTabBar, type DetailTab } from './DetailTabBar';
 import { DishSheet } from './DishSheet';
 import { RestaurantHeader } from './RestaurantHeader';
+import { SummaryPanel } from './SummaryPanel';
 import { DishRow } from './tabs/DishRow';
 import { LatestReviewsHeading, NoDishesNote, VerdictHeading } from './tabs/DishTabSections';
 import { NoMatchingReviewsNote, ReviewFilterChips } from './tabs/ReviewFilterChips';
@@ -58,6 +59,7 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
         return (
           <View style={styles.header}>
             <RestaurantHeader restaurant={restaurant} />
+            <SummaryPanel restaurantId={restaurant.id} />
           </View>
         );
       case 'tabBar':
@@ -72,7 +74,13 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
       case 'fallback':
         return <QueryFallback query={item.query} />;
       case 'verdictHeading':
-        return <VerdictHeading verdict={item.verdict} dishCount={item.dishCount} />;
+        return (
+          <VerdictHeading
+            verdict={item.verdict}
+            dishCount={item.dishCount}
+            isClosed={restaurant.closed}
+          />
+        );
       case 'dish':
         return <DishRow dish={item.dish} onOpen={setOpenDishKey} />;
       case 'noDishes':

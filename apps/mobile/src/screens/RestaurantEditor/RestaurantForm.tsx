@@ -34,7 +34,7 @@ export function RestaurantForm({ restaurant }: { restaurant: RestaurantListing |
       </AppText>
       {!restaurant && (
         <AppText color="textSecondary" style={styles.introduction}>
-          Save a place you want to try, and review it once you’ve been.
+          Save it now, review it later.
         </AppText>
       )}
       <TextField
@@ -53,7 +53,7 @@ export function RestaurantForm({ restaurant }: { restaurant: RestaurantListing |
       <TextField
         ref={area.field.ref}
         label="Area (optional)"
-        placeholder="Neighbourhood or street"
+        placeholder="Neighbourhood"
         value={area.field.value}
         error={area.fieldState.error?.message}
         onChangeText={area.field.onChange}

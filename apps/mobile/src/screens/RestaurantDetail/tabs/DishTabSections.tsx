@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { verdictLabels } from '../../../components/labels';
 import { TextButton } from '../../../components/TextButton';
 import { VerdictBadge } from '../../../components/VerdictBadge';
 import type { Verdict } from '../../../domain/types';
@@ -13,10 +14,18 @@ const adviceLabels: Record<Verdict, string> = {
   disliked: 'Skip',
 };
 
-export function VerdictHeading({ verdict, dishCount }: { verdict: Verdict; dishCount: number }) {
+interface VerdictHeadingProps {
+  verdict: Verdict;
+  dishCount: number;
+  /** A closed restaurant gets plain verdicts, since nothing can be ordered there. */
+  isClosed: boolean;
+}
+
+export function VerdictHeading({ verdict, dishCount, isClosed }: VerdictHeadingProps) {
+  const labels = isClosed ? verdictLabels : adviceLabels;
   return (
     <View accessible role="heading" style={styles.verdictHeading}>
-      <VerdictBadge verdict={verdict} label={`${adviceLabels[verdict]} · ${dishCount}`} />
+      <VerdictBadge verdict={verdict} label={`${labels[verdict]} · ${dishCount}`} />
     </View>
   );
 }

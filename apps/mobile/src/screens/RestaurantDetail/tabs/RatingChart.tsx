@@ -5,13 +5,15 @@ import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 're
 import { AppText } from '../../../components/AppText';
 import { STAR_VALUES } from '../../../components/StarRow';
 import { formatVisitDate } from '../../../domain/dates';
+import { computeMovingAverage } from '../../../domain/movingAverage';
 import type { RestaurantStatistics } from '../../../hooks/restaurants';
 import { fonts, spacing, useColors } from '../../../theme';
 
 const HEIGHT = 148;
 const AXIS_WIDTH = 20;
 const PLOT_INSET = 10;
-const MAX_MARKER_COUNT = 16;
+const MAX_EXACT_POINT_COUNT = 16;
+const TREND_RADIUS = 4;
 
 interface Point {
   x: number;
@@ -36,25 +38,33 @@ function buildCurvePath(points: Point[]): string {
     .join('');
 }
 
-/** The ratings of two or more visits, oldest first, evenly spaced. */
+/**
+ * The ratings of two or more visits, oldest first, evenly spaced. A long history is drawn as dots
+ * under a moving average, because a line through every rating would hide the trend.
+ */
 export function RatingChart({ history }: { history: RestaurantStatistics['ratingHistory'] }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const left = AXIS_WIDTH + PLOT_INSET;
   const right = Math.max(left, width - PLOT_INSET);
-  const points = history.map(({ rating }, index) => ({
-    x: left + ((right - left) * index) / (history.length - 1),
-    y: getRatingY(rating),
-  }));
-  const curvePath = buildCurvePath(points);
-  const markers = points.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
+  const buildPoints = (values: number[]) =>
+    values.map((value, index) => ({
+      x: left + ((right - left) * index) / (values.length - 1),
+      y: getRatingY(value),
+    }));
+  const ratings = history.map(({ rating }) => rating);
+  const points = buildPoints(ratings);
+  const showsTrend = ratings.length > MAX_EXACT_POINT_COUNT;
+  const curvePath = buildCurvePath(
+    showsTrend ? buildPoints(computeMovingAverage(ratings, TREND_RADIUS)) : points,
+  );
   const dates = history.map(({ visitDate }) => formatVisitDate(visitDate));
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Ratings, oldest first: ${history.map(({ rating }) => rating).join(', ')}`}
+      aria-label={`Ratings, oldest first: ${ratings.join(', ')}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={HEIGHT}>
@@ -77,15 +87,27 @@ export function RatingChart({ history }: { history: RestaurantStatistics['rating
             <Path d={`${curvePath}V${HEIGHT}H${left}Z`} fill="url(#ratingArea)" />
             <G stroke={colors.primary} strokeWidth={2.5} strokeLinecap="round">
               <Path d={curvePath} fill="none" />
-              {markers.map(({ x, y }, index) => (
-                <Circle
-                  key={index}
-                  cx={x}
-                  cy={y}
-                  r={4.5}
-                  fill={index === markers.length - 1 ? colors.primary : colors.background}
-                />
-              ))}
+              {points.map(({ x, y }, index) =>
+                showsTrend ? (
+                  <Circle
+                    key={index}
+                    cx={x}
+                    cy={y}
+                    r={2.5}
+                    stroke="none"
+                    fill={colors.primary}
+                    opacity={0.4}
+                  />
+                ) : (
+                  <Circle
+                    key={index}
+                    cx={x}
+                    cy={y}
+                    r={4.5}
+                    fill={index === points.length - 1 ? colors.primary : colors.background}
+                  />
+                ),
+              )}
             </G>
           </>
         )}

@@ -5,10 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { formatCount, kindLabels, verdictLabels } from '../../../components/labels';
 import { VerdictBadge } from '../../../components/VerdictBadge';
-import { formatInlineDate } from '../../../domain/dates';
+import { formatVisitDate } from '../../../domain/dates';
 import { MODES, VERDICTS, type RestaurantListing } from '../../../domain/types';
 import type { RestaurantStatistics } from '../../../hooks/restaurants';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing } from '../../../theme';
 import { RatingBars } from './RatingBars';
 import { RatingChart } from './RatingChart';
 import { VerdictBar } from './VerdictBar';
@@ -37,16 +37,25 @@ function StatisticsSection({ title, caption, children }: SectionProps) {
   );
 }
 
+function FactRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View accessible style={styles.fact}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText preset="bodyStrong">{value}</AppText>
+    </View>
+  );
+}
+
 interface StatisticsTabProps {
   restaurant: RestaurantListing;
   statistics: RestaurantStatistics;
 }
 
 export function StatisticsTab({ restaurant, statistics }: StatisticsTabProps) {
-  const isLargeText = useIsLargeText();
+  const { lastVisitDate, reviewCount } = restaurant;
   const { ratingHistory, ratingCounts, modeCounts, verdictCounts, firstVisitDate } = statistics;
   const entryCount = VERDICTS.reduce((sum, verdict) => sum + verdictCounts[verdict], 0);
-  const isHistoryPartial = ratingHistory.length < restaurant.reviewCount;
+  const isHistoryPartial = ratingHistory.length < reviewCount;
 
   return (
     <View style={styles.tab}>
@@ -84,20 +93,20 @@ export function StatisticsTab({ restaurant, statistics }: StatisticsTabProps) {
       <StatisticsSection title="Your ratings">
         <RatingBars ratingCounts={ratingCounts} />
       </StatisticsSection>
-      <StatisticsSection
-        title="Visits"
-        caption={firstVisitDate ? `First visit ${formatInlineDate(firstVisitDate)}` : undefined}
-      >
-        <View style={[styles.tiles, !isLargeText && styles.inlineTiles]}>
-          {MODES.map((mode) => (
-            <Card key={mode} accessible style={!isLargeText && styles.inlineTile}>
-              <AppText preset="heading">{modeCounts[mode]}</AppText>
-              <AppText preset="caption" color="textSecondary">
-                {kindLabels[mode]}
-              </AppText>
-            </Card>
+      <StatisticsSection title="Visits">
+        <Card style={styles.facts}>
+          {firstVisitDate && (
+            <FactRow label="First visit" value={formatVisitDate(firstVisitDate)} />
+          )}
+          {lastVisitDate && <FactRow label="Last visit" value={formatVisitDate(lastVisitDate)} />}
+          {MODES.filter((mode) => modeCounts[mode] > 0).map((mode) => (
+            <FactRow
+              key={mode}
+              label={kindLabels[mode]}
+              value={formatCount(modeCounts[mode], 'time')}
+            />
           ))}
-        </View>
+        </Card>
       </StatisticsSection>
     </View>
   );
@@ -107,7 +116,11 @@ const styles = StyleSheet.create({
   tab: { gap: spacing.xl, paddingTop: spacing.lg },
   section: { gap: spacing.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tiles: { gap: spacing.sm },
-  inlineTiles: { flexDirection: 'row' },
-  inlineTile: { flex: 1 },
+  facts: { gap: spacing.md },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });
