@@ -26,7 +26,7 @@ async function recordRefusedNote(page: Page): Promise<void> {
     { times: 1 },
   );
   await recordVoiceNote(page);
-  await expect(getText(page, 'We couldn’t write this up')).toBeVisible();
+  await expect(getText(page, 'Not written up yet')).toBeVisible();
 }
 
 async function recordOfflineNote(page: Page): Promise<void> {

@@ -69,7 +69,7 @@ describe('stopping', () => {
     expect(await listDrafts(device.database)).toMatchObject([{ durationSec: 300 }]);
   });
 
-  it.each([
+  it.each<[string, () => void | Promise<void>]>([
     ['the app goes to the background', () => focusManager.setFocused(false)],
     ['the recorder stalls', () => advanceTime(2000)],
     ['the screen unmounts', () => closeSession()],

@@ -34,7 +34,7 @@ function describeHalt(draft: Draft, isOnline: boolean) {
   const failure = describeFailure(draft);
   if (draft.status === 'failed') {
     return {
-      title: 'We couldn’t write this up',
+      title: 'Not written up yet',
       message: 'Your voice note is still in Drafts. Retry, or type the review yourself.',
       step: { state: 'failed', detail: failure ?? '' } as const,
     };
