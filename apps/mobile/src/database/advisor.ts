@@ -1,33 +1,43 @@
-import { v4 as createUuid } from 'uuid';
-
 import { MAX_CONTEXT_REVIEW_COUNT } from '../domain/limits';
 import { buildReviewContext, type ReviewContext } from '../domain/reviewContext';
+import { buildSuggestedQuestions } from '../domain/suggestedQuestions';
 import type { AdvisorCitation, AdvisorMessage } from '../domain/types';
 import { getListingsById } from './restaurantQueries';
 import { countReviews, listReviews } from './reviewQueries';
 import type { Database } from './schema';
 
-export function getAdvisorContext(database: Database): Promise<ReviewContext> {
+export interface AdvisorContext extends ReviewContext {
+  suggestedQuestions: string[];
+}
+
+export function getAdvisorContext(database: Database): Promise<AdvisorContext> {
   return database.transaction().execute(async (transaction) => {
     const page = { offset: 0, limit: MAX_CONTEXT_REVIEW_COUNT };
     const reviews = await listReviews(transaction, {}, page);
-    return buildReviewContext(reviews, await countReviews(transaction), 'advisor');
+    const context = buildReviewContext(reviews, await countReviews(transaction), 'advisor');
+    const sentReviews = reviews.slice(0, context.reviewCount);
+    return { ...context, suggestedQuestions: buildSuggestedQuestions(sentReviews) };
   });
 }
 
-export async function insertAdvisorMessage(
+/** Stores nothing in a notebook without reviews, so that no answer outlives "Delete all data". */
+export function insertAdvisorMessage(
   database: Database,
-  message: { question: string; answer: string; citations: AdvisorCitation[] },
+  message: { id: string; question: string; answer: string; citations: AdvisorCitation[] },
 ): Promise<void> {
-  await database
-    .insertInto('advisorMessage')
-    .values({
-      ...message,
-      id: createUuid(),
-      citations: JSON.stringify(message.citations),
-      createdAt: new Date().toISOString(),
-    })
-    .execute();
+  return database.transaction().execute(async (transaction) => {
+    if ((await countReviews(transaction)) === 0) {
+      return;
+    }
+    await transaction
+      .insertInto('advisorMessage')
+      .values({
+        ...message,
+        citations: JSON.stringify(message.citations),
+        createdAt: new Date().toISOString(),
+      })
+      .execute();
+  });
 }
 
 /** Returns the messages oldest first. */

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { listDishSummaries } from '../database/dishQueries';
 import { deleteRecordings } from '../database/recordingFiles';
 import {
@@ -15,7 +17,7 @@ import { renameDish } from '../database/reviewWrites';
 import { getRestaurantStatistics } from '../database/statistics';
 import type { HomeView } from '../domain/types';
 import { useServices } from '../services/ServicesContext';
-import { useNotebookList, useNotebookMutation, useNotebookQuery } from './notebook';
+import { NOTEBOOK_KEY, useNotebookList, useNotebookMutation, useNotebookQuery } from './notebook';
 
 export type {
   RestaurantCounts,
@@ -62,6 +64,11 @@ export function useRestaurant(restaurantId: string | null | undefined) {
   return useNotebookQuery(['restaurant', restaurantId], async (database) =>
     restaurantId ? getRestaurant(database, restaurantId) : null,
   );
+}
+
+/** Refetches `useRestaurant`, also while no screen shows it. */
+export function refetchRestaurant(queryClient: QueryClient, restaurantId: string): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: [...NOTEBOOK_KEY, 'restaurant', restaurantId] });
 }
 
 /** `data` is empty if `restaurantId` is absent. */

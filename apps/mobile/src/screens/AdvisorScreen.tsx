@@ -1,18 +1,40 @@
 import { Button } from '../components/Button';
 import { PageHeader } from '../components/PageHeader';
+import { QueryFallback } from '../components/QueryFallback';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
-import { useReviewCount } from '../hooks/reviews';
+import { useAdvisorMessages } from '../hooks/advisorMessages';
+import { useAdvisorContext } from '../hooks/advisorQuestion';
 import type { TabScreenProps } from '../navigation/routes';
+import { NO_REVIEWS_MESSAGE } from './Advisor/advisorText';
+import { AdvisorChat } from './Advisor/AdvisorChat';
 
 export function AdvisorScreen({ navigation }: TabScreenProps<'Advisor'>) {
-  const reviewCount = useReviewCount().data;
+  const contextQuery = useAdvisorContext();
+  const messagesQuery = useAdvisorMessages();
+  const context = contextQuery.data;
+  const messages = messagesQuery.data;
+
+  if (context && messages && (context.reviewCount > 0 || messages.length > 0)) {
+    return <AdvisorChat context={context} messages={messages} />;
+  }
   return (
     <ScreenLayout header={<PageHeader title="Advisor" />}>
-      {reviewCount === 0 && (
-        <StateView icon="ai" tone="ai" title="Add a few reviews first.">
-          <Button label="Record a meal" onPress={() => navigation.navigate('Record', {})} />
+      {context && messages ? (
+        <StateView
+          icon="ai"
+          tone="ai"
+          title={NO_REVIEWS_MESSAGE}
+          message="Then ask where to eat, what to reorder and what to avoid. Every answer comes from your own meals."
+        >
+          <Button
+            label="Record a meal"
+            icon="microphone"
+            onPress={() => navigation.navigate('Record', {})}
+          />
         </StateView>
+      ) : (
+        <QueryFallback query={context ? messagesQuery : contextQuery} />
       )}
     </ScreenLayout>
   );

@@ -84,7 +84,12 @@ test('a citation loses its restaurant once that is deleted', async () => {
   const deleted = await addReview(database, { visitDate: '2026-02-01' });
   await addReview(database, { visitDate: '2026-01-01', restaurantName: 'Other' });
   const citations = resolveCitations(await getAdvisorContext(database), 'Either.', ['r1', 'r2']);
-  await insertAdvisorMessage(database, { question: 'Where?', answer: 'Either.', citations });
+  await insertAdvisorMessage(database, {
+    id: 'm1',
+    question: 'Where?',
+    answer: 'Either.',
+    citations,
+  });
 
   await deleteRestaurant(database, deleted.restaurantId);
 
