@@ -29,7 +29,7 @@ test('a repeat visit takes five taps and no keyboard', async ({ page }) => {
   await getButton(page, 'Add Dumplings, liked last time').click();
   await saveReview(page);
 
-  await expect(getText(page, /4 reviews/)).toBeVisible();
+  await expect(getText(page, /4\sreviews/)).toBeVisible();
 });
 
 test('typed input is offered again after the app is killed', async ({ page }) => {

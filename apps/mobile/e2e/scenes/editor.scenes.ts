@@ -27,7 +27,10 @@ defineScene('editor-transcript', { notebook: 'empty', ...voiceOptions }, async (
   await getButton(page, /Transcript$/).click();
 });
 
-defineScene('editor-blank', { notebook: 'sample' }, (page) => getButton(page, 'Type').click());
+defineScene('editor-blank', { notebook: 'sample' }, async (page) => {
+  await getButton(page, 'Type').click();
+  await expect(getButton(page, 'Blue Lantern')).toBeVisible();
+});
 
 defineScene('editor-restaurant-search', { notebook: 'sample' }, async (page) => {
   await getButton(page, 'Type').click();

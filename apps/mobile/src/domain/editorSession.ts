@@ -93,10 +93,13 @@ export function buildInputKey(target: EditorTarget): string {
   }
 }
 
+/** Equal values give equal text, because parsing puts the keys in the schema's order. */
+export function serializeValues(values: ReviewValues): string {
+  return JSON.stringify(unvalidatedValuesSchema.parse(values));
+}
+
 export function areValuesEqual(first: ReviewValues, second: ReviewValues): boolean {
-  // Parsing puts the keys of both in the schema's order.
-  const serialize = (values: ReviewValues) => JSON.stringify(unvalidatedValuesSchema.parse(values));
-  return serialize(first) === serialize(second);
+  return serializeValues(first) === serializeValues(second);
 }
 
 export function getDefaultMode(restaurant: Pick<RestaurantListing, 'kind'> | null): Mode {

@@ -51,7 +51,7 @@ export function ExitGuard({ control, session, submission }: ExitGuardProps) {
         { title: 'Keep editing', icon: 'edit', onPress: () => {} },
         {
           title: 'Finish later',
-          subtitle: 'It waits at the top of your restaurants',
+          subtitle: 'Pick it up again from Restaurants',
           icon: 'clock',
           onPress: () => submission.postpone(leave),
         },

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
+import { spacing } from '../../theme';
 import { FieldAnchor } from './FieldAnchor';
 import type { ReviewControl } from './reviewControl';
 import { StarInput } from './StarInput';
@@ -34,5 +35,5 @@ export function RatingField({ control }: { control: ReviewControl }) {
 }
 
 const styles = StyleSheet.create({
-  field: { alignItems: 'center', gap: 2 },
+  field: { alignItems: 'center', gap: 2, marginTop: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import {
   areValuesEqual,
   buildInputKey,
+  serializeValues,
   type EditorSession,
   type StoredInput,
 } from '../../domain/editorSession';
@@ -50,19 +51,21 @@ export function useReviewSubmission(
     discardInput,
   ]);
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback() {
-          if (!hasEndedRef.current) {
-            // The input is still on screen if this write fails, and Save reports the cause.
-            writeInput().catch(() => {});
-          }
-        },
-      }),
-    [subscribe, writeInput],
-  );
+  useEffect(() => {
+    let lastSnapshot = serializeValues(getValues());
+    return subscribe({
+      formState: { values: true },
+      // It also runs when a field mounts or is validated, with the values unchanged.
+      callback({ values }) {
+        const snapshot = serializeValues(values);
+        if (snapshot !== lastSnapshot && !hasEndedRef.current) {
+          lastSnapshot = snapshot;
+          // The input is still on screen if this write fails, and Save reports the cause.
+          writeInput().catch(() => {});
+        }
+      },
+    });
+  }, [subscribe, getValues, writeInput]);
 
   /** Runs `operation` at most once at a time. After a failure the session continues. */
   async function endSession(operation: () => Promise<void>, failureTitle: string) {

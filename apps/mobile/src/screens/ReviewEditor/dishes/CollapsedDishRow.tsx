@@ -43,24 +43,28 @@ export function CollapsedDishRow({
     <SwipeableRow
       actions={[{ label: 'Remove', icon: 'delete', isDestructive: true, onPress: onRemove }]}
     >
-      <View style={styles.content}>
-        <View style={[styles.summary, !isLargeText && styles.summaryRow]}>
-          <PressableArea
-            label={`${title}, ${caption}`}
-            accessibilityHint="Opens the name, stars and note"
-            onPress={onExpand}
-            style={!isLargeText && styles.rowText}
-          >
-            <AppText preset="rowTitle">{title}</AppText>
-            <AppText preset="caption" color="textSecondary" numberOfLines={3}>
-              {caption}
-            </AppText>
-          </PressableArea>
-          <VerdictSelector control={control} index={index} hasWords={false} />
-        </View>
-        <FieldError message={(errors?.name ?? errors?.verdict ?? errors?.note)?.message} />
-      </View>
-      <Divider />
+      {(isOpen) => (
+        <>
+          <View style={styles.content}>
+            <View style={[styles.summary, !isLargeText && styles.summaryRow]}>
+              <PressableArea
+                label={`${title}, ${caption}`}
+                accessibilityHint="Opens the name, stars and note"
+                onPress={isOpen ? undefined : onExpand}
+                style={!isLargeText && styles.rowText}
+              >
+                <AppText preset="rowTitle">{title}</AppText>
+                <AppText preset="caption" color="textSecondary" numberOfLines={3}>
+                  {caption}
+                </AppText>
+              </PressableArea>
+              <VerdictSelector control={control} index={index} hasWords={false} />
+            </View>
+            <FieldError message={(errors?.name ?? errors?.verdict ?? errors?.note)?.message} />
+          </View>
+          <Divider />
+        </>
+      )}
     </SwipeableRow>
   );
 }

@@ -35,7 +35,7 @@ export function DishDetailFields({
         control={control}
         name={`dishes.${index}.name`}
         label="Dish"
-        placeholder="Its name"
+        placeholder="Dish name"
         autoFocus={isAutoFocused}
         returnKeyType="done"
       />
@@ -57,7 +57,7 @@ export function DishDetailFields({
         control={control}
         name={`dishes.${index}.note`}
         label="Note on this dish"
-        placeholder="Ask for it extra crispy"
+        placeholder="Optional"
         multiline
       />
       <View style={styles.splitRow}>

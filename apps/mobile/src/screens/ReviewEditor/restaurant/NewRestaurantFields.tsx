@@ -24,7 +24,7 @@ export function NewRestaurantFields({ control }: { control: ReviewControl }) {
         control={control}
         name="restaurantArea"
         label="Area"
-        placeholder="Neighbourhood or street"
+        placeholder="Optional"
         autoCapitalize="words"
       />
       <KindSelector value={kind.value ?? mode} onChange={kind.onChange} />
