@@ -24,6 +24,7 @@ const DATA_LAYERS = ['drafts', 'sync', 'database', 'api'];
 function forbidDirectories(directories, options = {}) {
   return {
     regex: `^(\\.\\./)+(${directories.join('|')})(/|$)`,
+    caseSensitive: true,
     message: 'Imports point one way: screens → hooks → (drafts, sync, database, api) → domain.',
     ...options,
   };
