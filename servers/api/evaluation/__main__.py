@@ -14,7 +14,7 @@ from dev.databases import create_temporary_database
 from dev.server_process import run_server
 from evaluation.suite_options import Split, SuiteOptions
 
-SUITE_NAMES = ("text", "speech", "advisor")
+SUITE_NAMES = ("text", "speech", "speed", "advisor")
 REQUEST_TIMEOUT_SECONDS = 120
 
 

@@ -14,6 +14,7 @@ import pytest
         ("Dinner at Thyme and Tide. Four stars.", "Thyme and Tide"),
         ("Supper at the Quiet Garden, four stars.", "Quiet Garden"),
         ("Takeaway from Noodle Barn. The ramen was great.", "Noodle Barn"),
+        ("Dinner at Thyme and tide the soup was good.", "Thyme and Tide"),
         ("At Seven Spoon Kitchen the soup was good.", "Seven Spoon Kitchen"),
     ],
 )
@@ -29,6 +30,8 @@ def test_finds_a_new_name(parse_text, transcript, expected_name):
         "I tried the new place by the station. Two stars.",
         "Got it from Deliveroo, the soup was cold.",
         "Lovely staff. The soup was good.",
+        "Dinner for my mother's birthday. Two stars.",
+        "Somewhere in Lisbon with Delphine. The soup was good.",
     ],
 )
 def test_leaves_an_unspoken_name_blank(parse_text, transcript):

@@ -63,12 +63,27 @@ def propose_candidates(
             capital_score = 0.0
         yield NameCandidate(span, capital_score + score_form(transcript, span))
     for span in find_uncased_spans(transcript, starts, rating_spans):
-        if (
-            capitalized_by_index.keys().isdisjoint(span.indexes)
-            and not is_listed_phrase(transcript, span)
-            and not is_ordinary_speech(transcript, span)
-        ):
+        if is_listed_phrase(transcript, span) or is_ordinary_speech(transcript, span):
+            continue
+        inner_spans = [
+            capitalized_by_index[index] for index in span.indexes if index in capitalized_by_index
+        ]
+        if not inner_spans:
             yield NameCandidate(span, score_form(transcript, span))
+        elif _is_partly_capitalized(transcript, span, inner_spans[0]):
+            yield NameCandidate(span, CAPITALIZED_SCORE + score_form(transcript, span))
+
+
+def _is_partly_capitalized(transcript: Transcript, span: Span, inner_span: Span) -> bool:
+    """Recognize "Cedar and sumac": a recognizer capitalizes only the words it takes for names."""
+    ends_clause = bool(transcript.get_token(span.end).boundary) or transcript.is_followed_by(
+        span.end, Tag.DETERMINER, Tag.SUBJECT_PRONOUN, Tag.NUMBER, Tag.NAME_AFTER
+    )
+    return (
+        len(inner_span.indexes) == 1 < len(span.indexes)
+        and ends_clause
+        and not transcript.has_word_tag(span.end - 1, Tag.UNNAMED_VENUE, Tag.DISH)
+    )
 
 
 def _agrees_with_capitals(transcript: Transcript, match: NameMatch, capitalized_span: Span) -> bool:

@@ -2,6 +2,7 @@
 
 from aftertaste.structuring.rules.text.tags import (
     FUNCTION_WORD_TAGS,
+    OPINION_ADJECTIVE_TAGS,
     OPINION_VERB_TAGS,
     TIME_TAGS,
     Tag,
@@ -69,6 +70,8 @@ def _find_end(transcript: Transcript, start: int) -> int:
         if _is_capitalized(transcript, index) or _is_trailing_number(transcript, index):
             if index > end and _starts_other_noun(transcript, index):
                 break
+            if index > start + 1 and _starts_dish_clause(transcript, index):
+                break
             end = index + 1
         elif not transcript.has_word_tag(index, *LINK_TAGS) and token.key not in ("the", "a"):
             break
@@ -81,6 +84,14 @@ def _starts_other_noun(transcript: Transcript, index: int) -> bool:
         transcript.has_word_tag(index + 1, Tag.STREET)
         or transcript.has_word_tag(index, Tag.PERSON)
         or (transcript.tokens[index - 1].key == "the" and transcript.has_word_tag(index, Tag.DISH))
+    )
+
+
+def _starts_dish_clause(transcript: Transcript, index: int) -> bool:
+    """Recognize a capitalized dish after the name: "at Noodle Barn [Dumplings] were great"."""
+    end = transcript.find_end(index, Tag.DISH)
+    return end is not None and transcript.is_followed_by(
+        end, Tag.PLURAL_COPULA, *OPINION_ADJECTIVE_TAGS
     )
 
 

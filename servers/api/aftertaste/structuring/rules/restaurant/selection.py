@@ -86,10 +86,11 @@ def _is_corrected(transcript: Transcript, span: Span) -> bool:
 
 
 def _format_name(transcript: Transcript, span: Span) -> str:
-    """Keep the writer's capitals, or add them to a name that has none."""
-    text = transcript.get_text(span.start, span.end)
-    if text[1:] != text[1:].lower():
-        return text
-    first_word, *words = text.split()
-    capitalized_words = (word if word in LINK_WORDS else word.capitalize() for word in words)
-    return " ".join([first_word.capitalize(), *capitalized_words])
+    """Keep the writer's capitals, or add them if the first or the last word has none."""
+    words = transcript.get_text(span.start, span.end).split()
+    if not words[0].islower() and not words[-1].islower():
+        return " ".join(words)
+    return " ".join(
+        word.capitalize() if word.islower() and (index == 0 or word not in LINK_WORDS) else word
+        for index, word in enumerate(words)
+    )
