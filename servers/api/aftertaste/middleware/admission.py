@@ -19,6 +19,8 @@ from aftertaste.settings import Settings
 from aftertaste.usage.rate_limiter import RateLimiter
 
 MAX_BUFFERED_BYTES_PER_ROUTE = 64 * MEBIBYTE
+# The memory of a chunk's object and reservation, which dominates when a body arrives bytewise.
+CHUNK_OVERHEAD_BYTES = 512
 
 
 def is_ai_request(scope: Scope) -> bool:
@@ -55,7 +57,9 @@ class RouteAdmission:
             body_size += len(chunk)
             self._body_limit.check_size(body_size)
             # Received bytes count, not declared ones, so a stalled upload reserves nothing.
-            reservations.enter_context(self._buffered_bytes.reserve(len(chunk)))
+            reservations.enter_context(
+                self._buffered_bytes.reserve(len(chunk) + CHUNK_OVERHEAD_BYTES)
+            )
             chunks.append(chunk)
         self._body_format.check_delimiter_count(chunks)
         return chunks
