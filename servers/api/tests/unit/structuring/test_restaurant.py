@@ -15,6 +15,8 @@ import pytest
         ("Supper at the Quiet Garden, four stars.", "Quiet Garden"),
         ("Takeaway from Noodle Barn. The ramen was great.", "Noodle Barn"),
         ("Dinner at Thyme and tide the soup was good.", "Thyme and Tide"),
+        ("The soup at Fennel was good.", "Fennel"),
+        ("Okay, so, Boba Galaxy. The tea was good.", "Boba Galaxy"),
         ("At Seven Spoon Kitchen the soup was good.", "Seven Spoon Kitchen"),
     ],
 )

@@ -4,17 +4,16 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from aftertaste.structuring.rules.restaurant.capitalized_names import find_capitalized_spans
-from aftertaste.structuring.rules.restaurant.evidence import (
-    OPENING_WORD_COUNT,
-    has_only_food,
-    is_listed_phrase,
-    is_ordinary_speech,
-    score_form,
-)
+from aftertaste.structuring.rules.restaurant.evidence import OPENING_WORD_COUNT, score_form
 from aftertaste.structuring.rules.restaurant.known_names import (
     EXACT_SIMILARITY,
     KnownNames,
     NameMatch,
+)
+from aftertaste.structuring.rules.restaurant.ordinary_speech import (
+    has_only_food,
+    is_listed_phrase,
+    is_ordinary_speech,
 )
 from aftertaste.structuring.rules.restaurant.uncased_names import (
     find_name_starts,

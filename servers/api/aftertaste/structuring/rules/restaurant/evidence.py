@@ -2,33 +2,15 @@
 
 from aftertaste.structuring.rules.text.tags import (
     FOOD_HEAD_TAGS,
-    FOOD_WORD_TAGS,
-    FUNCTION_WORD_TAGS,
-    OPINION_TAGS,
     PERSON_TAGS,
-    TIME_TAGS,
     Tag,
 )
 from aftertaste.structuring.rules.text.tokenizer import Boundary
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 OPENING_WORD_COUNT = 12
-# Words after an opening such as "we had dinner at the" are a name even if they are common ones.
-MAX_INTRODUCTION_LENGTH = 6
-COMMON_NOUN_TAGS = (Tag.TOPIC, Tag.WHOLE_MEAL, Tag.GENERIC_VENUE, Tag.PERSON, *TIME_TAGS)
-GENERIC_WORD_TAGS = (Tag.GENERIC_VENUE, Tag.TOPIC, Tag.DISH, Tag.FOOD_MODIFIER, Tag.ADJECTIVE)
 # What follows the name in "Rosetta was lovely" and "Rosetta in Camden".
 SUBJECT_TAIL_TAGS = (Tag.COPULA, Tag.AUXILIARY, Tag.PREPOSITION)
-NON_NAME_TAGS = (
-    Tag.DISH,
-    Tag.FOOD_MODIFIER,
-    Tag.NOT_RESTAURANT,
-    Tag.PERSON,
-    Tag.ADVERB,
-    Tag.BAD_QUALITY,
-    *TIME_TAGS,
-)
-COMMENT_TAGS = (Tag.REMARK, Tag.WHOLE_MEAL, Tag.ASPECT, *OPINION_TAGS)
 
 
 def score_form(transcript: Transcript, span: Span) -> float:
@@ -47,128 +29,59 @@ def score_form(transcript: Transcript, span: Span) -> float:
 
 def score_context(transcript: Transcript, span: Span, rating_starts: set[int]) -> float:
     start = transcript.include_article(span.start)
+    position_score = _score_position(transcript, span, rating_starts)
+    if not has_name_cue(transcript, start):
+        return position_score + _score_neighbors(transcript, span)
+    return position_score + _sum_evidence(
+        (2.0, True),
+        # "At Anchor" can only be a name, while "at the anchor" may not be one.
+        (1.0, start == span.start),
+        (1.0, transcript.is_preceded_by(start, Tag.WEAK_DINE_IN)),  # "dinner at"
+    )
+
+
+def _score_position(transcript: Transcript, span: Span, rating_starts: set[int]) -> float:
+    """Names tend to come early, to stand alone, and to precede the rating or the day."""
+    start = transcript.include_article(span.start)
     isolation = min(transcript.get_token(start).boundary, transcript.get_token(span.end).boundary)
+    is_compound = len(span.indexes) > 1
     is_one_unknown_word = span.end - start == 1 and transcript.has_word_tag(start, Tag.UNKNOWN)
-    has_cue_after = transcript.find_end(span.end, Tag.NAME_AFTER) is not None
-    is_prominent = start < OPENING_WORD_COUNT or isolation > Boundary.NONE
-    position_score = _sum_evidence(
+    is_prominent = start < OPENING_WORD_COUNT or isolation > Boundary.NONE or is_compound
+    precedes_rating = span.end in rating_starts and is_prominent
+    precedes_clause = transcript.get_token(span.end).key in ("the", "i", "we", "my")
+    is_opening_subject = start == 0 and transcript.is_followed_by(span.end, *SUBJECT_TAIL_TAGS)
+    return _sum_evidence(
         (1.0, start < OPENING_WORD_COUNT),
         (0.5, start == 0 or isolation > Boundary.NONE),
         (1.0, isolation == Boundary.SENTENCE and (start == 0 or is_one_unknown_word)),
-        (
-            1.5,
-            has_cue_after
-            or (span.end in rating_starts and (is_prominent or len(span.indexes) > 1)),
-        ),
+        (1.0, is_one_unknown_word and is_opening_subject),
+        (1.0, is_compound and precedes_clause and not transcript.get_token(span.end).boundary),
+        (1.5, precedes_rating or transcript.find_end(span.end, Tag.NAME_AFTER) is not None),
     )
-    if _has_name_cue(transcript, start):
-        if transcript.is_preceded_by(start, Tag.WEAK_DINE_IN):  # "dinner at"
-            position_score += 1.0
-        # "At Anchor" can only be a name, while "at the anchor" may not be one.
-        return position_score + (3.0 if start == span.start else 2.0)
 
+
+def _score_neighbors(transcript: Transcript, span: Span) -> float:
+    """Without a cue such as "at", the words around `span` may show a person, a town or a dish."""
+    start, last = transcript.include_article(span.start), span.indexes[-1]
+    has_article = start < span.start
+    is_business_like = last > span.start and not transcript.has_word_tag(start, *PERSON_TAGS)
+    is_possessive = transcript.tokens[last].is_possessive
+    may_be_dish = not transcript.has_word_tag(last, Tag.VENUE)
     has_food = transcript.has_phrase_between(span.start, span.end, *FOOD_HEAD_TAGS)
-    is_business_like = len(span.indexes) > 1 and not transcript.has_word_tag(start, *PERSON_TAGS)
-    is_owner = transcript.tokens[span.end - 1].is_possessive and (
-        transcript.is_followed_by(span.end, Tag.TOPIC, Tag.PERSON)  # "Sam's birthday"
-    )
-    return position_score + _sum_evidence(
-        (
-            1.0,
-            start == 0
-            and is_one_unknown_word
-            and transcript.is_followed_by(span.end, *SUBJECT_TAIL_TAGS),
-        ),
-        (-2.0, is_owner),
-        (-3.0, transcript.has_word_tag(span.end - 1, Tag.STREET) and start > 0),
-        (-2.0, start == span.start and transcript.is_preceded_by(start, Tag.DETERMINER)),
+    has_verb = transcript.is_followed_by(span.end, Tag.COPULA, Tag.AUXILIARY)
+    return _sum_evidence(
         (1.0, transcript.is_preceded_by(start, Tag.WEAK_NAME_BEFORE)),
         (-1.0 if is_business_like else -3.0, transcript.is_preceded_by(start, Tag.PERSON_BEFORE)),
-        (-4.0, transcript.is_preceded_by(start, Tag.EATEN) and start < span.start),
-        (-2.0, transcript.is_followed_by(span.end, *FOOD_HEAD_TAGS)),
-        (-2.0, has_food and transcript.is_followed_by(span.end, Tag.COPULA, Tag.AUXILIARY)),
+        (-3.0, start > 0 and transcript.has_word_tag(last, Tag.STREET)),
+        (-2.0, is_possessive and transcript.is_followed_by(span.end, Tag.TOPIC, Tag.PERSON)),
+        (-2.0, not has_article and transcript.is_preceded_by(start, Tag.DETERMINER)),
+        (-4.0, has_article and transcript.is_preceded_by(start, Tag.EATEN)),
+        (-2.0, may_be_dish and transcript.is_followed_by(span.end, *FOOD_HEAD_TAGS)),
+        (-2.0, may_be_dish and has_food and has_verb),
     )
 
 
-def is_listed_phrase(transcript: Transcript, span: Span) -> bool:
-    """Tell whether `span` is known as something else: "Pad Thai", "Deliveroo", "Mum"."""
-    start = span.start + (transcript.tokens[span.start].key == "the")
-    tags = transcript.get_tags(start, span.end)
-    starts_longer_dish = (transcript.find_end(start, Tag.DISH) or 0) > span.end
-    return starts_longer_dish or not tags.isdisjoint(NON_NAME_TAGS)
-
-
-def has_only_food(transcript: Transcript, span: Span) -> bool:
-    last = span.indexes[-1]
-    if transcript.has_word_tag(last, Tag.VENUE) and not transcript.has_word_tag(last, Tag.DISH):
-        return False
-    index: int | None = span.start
-    while index is not None and index < span.end:
-        index = transcript.find_end(index, *FOOD_WORD_TAGS)
-    return index is not None
-
-
-def is_ordinary_speech(transcript: Transcript, span: Span) -> bool:
-    """Tell whether the words of `span` describe something: "the wrong door", "lovely staff"."""
-    first, last = span.indexes[0], span.indexes[-1]
-    has_article = transcript.include_article(first) < first
-    has_cue = _has_name_cue(transcript, transcript.include_article(first))
-    if has_only_food(transcript, span):
-        return True
-    if transcript.tokens[first].is_possessive and (first == last or has_cue):
-        return False
-    if first == last:
-        is_name = transcript.has_word_tag(first, Tag.UNKNOWN, Tag.GIVEN_NAME)
-        is_emblem = (  # "the anchor"
-            (has_article or transcript.tokens[first].text.istitle())
-            and transcript.has_word_tag(first, Tag.NOUN, Tag.VENUE)
-            and not transcript.has_word_tag(first, *COMMON_NOUN_TAGS, *OPINION_TAGS)
-            and transcript.tokens[first].boundary < Boundary.SENTENCE
-        )
-        return not (is_name or is_emblem)
-    if has_cue and first <= MAX_INTRODUCTION_LENGTH and not _is_generic_venue(transcript, span):
-        return False
-    if _is_comment(transcript, span):
-        return True
-    if transcript.has_word_tag(last, Tag.VENUE):
-        is_generic = all(
-            transcript.has_word_tag(index, *GENERIC_WORD_TAGS) for index in span.indexes
-        )
-        return is_generic and (
-            has_article
-            or transcript.has_word_tag(last, Tag.UNNAMED_VENUE)
-            or (not has_cue and transcript.has_word_tag(first, Tag.TOPIC))
-        )
-    if transcript.has_word_tag(last, *COMMON_NOUN_TAGS):
-        is_time = has_cue and transcript.has_word_tag(first, Tag.NUMBER)  # "at eight party of"
-        is_occasion = not has_cue and transcript.has_word_tag(first, Tag.TOPIC)  # "work trip"
-        return has_article or is_time or is_occasion
-    return transcript.has_word_tag(last, *FUNCTION_WORD_TAGS, Tag.ADJECTIVE)
-
-
-def _is_generic_venue(transcript: Transcript, span: Span) -> bool:
-    """Recognize "the new place", "the corner table" and "(at) eight party (of five)"."""
-    first, last = span.indexes[0], span.indexes[-1]
-    is_count = transcript.has_word_tag(first, Tag.NUMBER) and transcript.has_word_tag(
-        last, Tag.TOPIC
-    )
-    is_seating = Tag.DINE_IN in transcript.get_tags(span.start, span.end)
-    return is_count or is_seating or transcript.has_word_tag(last, Tag.UNNAMED_VENUE)
-
-
-def _is_comment(transcript: Transcript, span: Span) -> bool:
-    """Recognize "lovely room", "phenomenal soup" and "food and service"."""
-    first, last = span.indexes[0], span.indexes[-1]
-    if not transcript.has_word_tag(first, *COMMENT_TAGS):
-        return False
-    is_capitalized = transcript.tokens[last].text.istitle()
-    return transcript.has_word_tag(first + 1, Tag.AND) or (
-        transcript.has_word_tag(last, *COMMON_NOUN_TAGS)
-        or (not is_capitalized and transcript.has_word_tag(last, Tag.NUMBER, *FOOD_HEAD_TAGS))
-    )
-
-
-def _has_name_cue(transcript: Transcript, start: int) -> bool:
+def has_name_cue(transcript: Transcript, start: int) -> bool:
     if transcript.get_token(start).boundary == Boundary.SENTENCE:
         return False
     follows_person = transcript.has_word_tag(start - 2, *PERSON_TAGS)

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from aftertaste.structuring.rules.restaurant.capitalized_names import LINK_TAGS
+from aftertaste.structuring.rules.restaurant.evidence import OPENING_WORD_COUNT
 from aftertaste.structuring.rules.text.lexicon import is_plural
 from aftertaste.structuring.rules.text.tags import (
     FOOD_HEAD_TAGS,
@@ -17,6 +18,7 @@ from aftertaste.structuring.rules.text.transcript import Span, Transcript
 
 MAX_WORD_COUNT = 4
 OPENING_TAGS = (Tag.ADVERB, Tag.NEUTRAL, Tag.CORRECTION, *TIME_TAGS)
+CLAUSE_END_TAGS = (Tag.ADVERB, Tag.CONTRAST, Tag.SUBORDINATOR, Tag.LIKED, Tag.DISLIKED, *TIME_TAGS)
 COUNTED_TAGS = (Tag.NUMBER, Tag.TOPIC, Tag.PERSON, *TIME_TAGS, *FOOD_WORD_TAGS)
 
 
@@ -33,6 +35,12 @@ def find_name_starts(transcript: Transcript, rating_spans: list[Span]) -> list[i
         *(span.start for span in transcript.get_spans(Tag.NAME_PREFIX)),
         *(_find_venue_start(transcript, span.start) for span in transcript.get_spans(Tag.VENUE)),
         *(index for index, token in enumerate(tokens) if token.boundary or token.is_possessive),
+        *(span.end for span in transcript.get_spans(Tag.UNNAMED_VENUE)),
+        *(
+            index
+            for index in range(OPENING_WORD_COUNT)
+            if transcript.is_preceded_by(index, *CLAUSE_END_TAGS)
+        ),
         opening_end,
     }
     starts = {start + (transcript.get_token(start).key == "the") for start in starts}
@@ -89,8 +97,14 @@ def _continues_name(transcript: Transcript, start: int, index: int) -> bool:
         return False
     if transcript.has_word_tag(index, Tag.VENUE) or transcript.has_word_tag(index - 1, *LINK_TAGS):
         return True
-    if not is_second_word and transcript.has_word_tag(index - 1, Tag.VENUE):
+    if transcript.has_word_tag(index - 1, Tag.UNNAMED_VENUE) or _starts_idiom(transcript, index):
         return False
+    if not is_second_word and transcript.has_word_tag(index - 1, Tag.VENUE):
+        # "Market hall [noodles] the soup was good".
+        return (
+            transcript.has_word_tag(index, Tag.DISH)
+            and transcript.get_token(index + 1).key == "the"
+        )
     if transcript.has_word_tag(index, *LINK_TAGS):
         return _links_name_parts(transcript, start, index)
     if transcript.has_word_tag(index, Tag.TIME):  # "tandoori nights"
@@ -98,11 +112,15 @@ def _continues_name(transcript: Transcript, start: int, index: int) -> bool:
     if transcript.has_word_tag(index, *FUNCTION_WORD_TAGS, *TIME_TAGS, Tag.CORRECTION):
         return False
     if transcript.is_followed_by(index + 1, Tag.VENUE):
-        return True
+        return not transcript.has_word_tag(index, Tag.LIKED, Tag.SUPERLATIVE, Tag.DISLIKED)
     if is_second_word:
         return _is_second_word(transcript, index)
     stop_tags = (Tag.VERB, Tag.TAKEAWAY, Tag.NUMBER, Tag.TOPIC, Tag.WHOLE_MEAL, *OPINION_TAGS)
     return not transcript.has_word_tag(index, *stop_tags) and not _starts_dish(transcript, index)
+
+
+def _starts_idiom(transcript: Transcript, index: int) -> bool:
+    return (transcript.find_end(index, *OPINION_TAGS) or index) > index + 1
 
 
 def _is_second_word(transcript: Transcript, index: int) -> bool:
@@ -115,7 +133,7 @@ def _is_second_word(transcript: Transcript, index: int) -> bool:
     is_complete = transcript.tokens[index - 1].is_possessive or transcript.has_word_tag(
         index - 1, Tag.UNKNOWN
     )
-    starts_topic = transcript.has_word_tag(index, Tag.ASPECT, Tag.WHOLE_MEAL)
+    starts_topic = transcript.has_word_tag(index, Tag.ASPECT, Tag.WHOLE_MEAL, Tag.ADJECTIVE)
     return not (is_complete and (starts_topic or _starts_dish(transcript, index)))
 
 
