@@ -57,7 +57,7 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
         "worked": list_dishes(transcript, dishes, "liked"),
         "skip": list_dishes(transcript, dishes, "disliked"),
         "notes": collect_notes(transcript, phrases, dishes),
-        "visitDate": find_visit_date(transcript, request.recording_date),
+        "visitDate": find_visit_date(transcript, request.recording_date, name_spans),
         "dishes": [
             {
                 "name": capitalize_first_letter(judged.dish.name),

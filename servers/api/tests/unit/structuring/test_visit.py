@@ -70,3 +70,10 @@ def test_leaves_the_date_blank_when_no_day_of_the_visit_is_spoken(parse_text, re
 
 def test_leaves_the_date_blank_without_a_recording_date(parse_text):
     assert parse_text("Dinner at Okapi last night, two stars.").visit_date is None
+
+
+def test_a_day_in_the_restaurants_name_is_not_the_date(parse_text):
+    review = parse_text(
+        "Lunch at Blue Monday, two stars.", recording_date=SUNDAY, known_restaurants=["Blue Monday"]
+    )
+    assert review.visit_date is None

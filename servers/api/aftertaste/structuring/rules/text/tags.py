@@ -43,15 +43,17 @@ class Tag(StrEnum):
     SUPERLATIVE = auto()
     NEUTRAL = auto()
     DISLIKED = auto()
-    GOOD_QUALITY = auto()
-    BAD_QUALITY = auto()
-    FOOD_SPECIFIC = auto()
-    BAD_PREDICATE = auto()
     LIKED_VERB = auto()
     DISLIKED_VERB = auto()
     REORDER = auto()
     AVOID = auto()
     IMPERATIVE = auto()
+
+    # qualities.txt
+    GOOD_QUALITY = auto()
+    BAD_QUALITY = auto()
+    FOOD_SPECIFIC = auto()
+    BAD_PREDICATE = auto()
 
     # topics.txt
     TOPIC = auto()

@@ -16,14 +16,19 @@ _CUES = read_sections("visit_cues.txt")
 WEEKDAYS, MONTHS, ORDINALS = _CUES[Tag.WEEKDAY], _CUES[Tag.MONTH], _CUES[Tag.ORDINAL]
 
 
-def find_visit_date(transcript: Transcript, recording_date: date | None) -> date | None:
-    """Return the first spoken day that is about this visit."""
+def find_visit_date(
+    transcript: Transcript, recording_date: date | None, name_spans: list[Span]
+) -> date | None:
+    """Return the first spoken day that is about this visit and is not part of a name."""
+    # Counting back from a date in year 1 would overflow.
     if recording_date is None or recording_date.toordinal() <= DAYS_PER_LEAP_YEAR:
         return None
+    name_indexes = {index for span in name_spans for index in span.indexes}
     spoken_days = [
         (span.start, days_ago)
         for span, days_ago in _find_spoken_days(transcript, recording_date)
-        if not transcript.is_preceded_by(span.start, Tag.OTHER_DAY_BEFORE)
+        if span.start not in name_indexes
+        and not transcript.is_preceded_by(span.start, Tag.OTHER_DAY_BEFORE)
         and not transcript.is_followed_by(span.end, Tag.OTHER_DAY_AFTER)
     ]
     if not spoken_days:
@@ -42,9 +47,8 @@ def _find_spoken_days(transcript: Transcript, today: date) -> Iterator[tuple[Spa
                 count = 1 if count_key == "a" else NUMBER_WORDS.index(count_key)
                 yield Span(span.start - 1, span.end), count * days_per_unit
     for span in transcript.get_spans(Tag.WEEKDAY):
-        days_ago = (
-            today.weekday() - WEEKDAYS.index(transcript.tokens[span.start].key)
-        ) % DAYS_PER_WEEK
+        weekday = WEEKDAYS.index(transcript.tokens[span.start].key)
+        days_ago = (today.weekday() - weekday) % DAYS_PER_WEEK
         is_last_week = days_ago == 0 and transcript.get_token(span.start - 1).key == "last"
         yield span, DAYS_PER_WEEK if is_last_week else days_ago
     for span in transcript.get_spans(Tag.MONTH):
