@@ -1,6 +1,7 @@
 import { expect, test as baseTest, type Page } from '@playwright/test';
 
 import { answerDialog, getButton, getText, openApp, openTab } from './support/app';
+import { getTextbox } from './support/editor';
 import {
   confirmDeleteAllData,
   createDriveAccount,
@@ -33,23 +34,46 @@ async function openBlueLanternReviews(page: Page) {
   await page.getByRole('tab', { name: /^Reviews/ }).click();
 }
 
+async function deleteLatestReview(page: Page) {
+  await openBlueLanternReviews(page);
+  await getText(page, LATEST_NOTES).click();
+  await getButton(page, 'Delete review').click();
+  await Promise.all([waitForUpload(page), answerDialog(page, 'Delete')]);
+}
+
+/** Starts a sync without leaving the open screen. */
+async function reconnectDevice(page: Page) {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+}
+
 test('acceptance 11: a review deleted on device A disappears on device B after sync', async ({
   devices: { deviceA, deviceB },
 }) => {
   await openBlueLanternReviews(deviceB);
   await expect(getText(deviceB, LATEST_NOTES)).toBeVisible();
 
-  await openBlueLanternReviews(deviceA);
-  await getText(deviceA, LATEST_NOTES).click();
-  await getButton(deviceA, 'Delete review').click();
-  await Promise.all([waitForUpload(deviceA), answerDialog(deviceA, 'Delete')]);
-
-  // Reconnecting starts a sync while the list stays open.
-  await deviceB.context().setOffline(true);
-  await deviceB.context().setOffline(false);
+  await deleteLatestReview(deviceA);
+  await reconnectDevice(deviceB);
 
   await expect(deviceB.getByRole('tab', { name: 'Reviews 2' })).toBeVisible();
   await expect(getText(deviceB, LATEST_NOTES)).toBeHidden();
+});
+
+test('an open edit survives the deletion of its review on another device', async ({
+  devices: { deviceA, deviceB },
+}) => {
+  await openBlueLanternReviews(deviceB);
+  await getText(deviceB, LATEST_NOTES).click();
+  await getButton(deviceB, 'Edit').click();
+  await getTextbox(deviceB, 'Notes').fill('Edited on B');
+  await deleteLatestReview(deviceA);
+  await Promise.all([waitForUpload(deviceB), reconnectDevice(deviceB)]);
+
+  await Promise.all([waitForUpload(deviceB), getButton(deviceB, 'Save review').click()]);
+  await reconnectDevice(deviceA);
+
+  await expect(getText(deviceA, 'Edited on B')).toBeVisible();
 });
 
 test('a voice review from another device says where its recording is', async ({
