@@ -62,6 +62,8 @@ export function createBrowserFiles(freeBytes: number): FileSystem {
       await deleteFile(sourcePath);
     },
     getFreeBytes: () => Promise.resolve(freeBytes),
-    createAudioUploadPart: readFile,
+    // As on a phone, the part's name does not reveal the draft's id.
+    createAudioUploadPart: async (path) =>
+      new File([await readFile(path)], 'recording.m4a', { type: 'audio/mp4' }),
   };
 }
