@@ -17,7 +17,7 @@ async function openMenuItem(page: Page, restaurantName: string, item: string): P
 
 async function openLatestReview(page: Page): Promise<void> {
   await page.getByRole('tab', { name: /^Reviews/ }).click();
-  await getButton(page, /, \d stars?, (Dine-in|Takeaway)/)
+  await getButton(page, /(Dine-in|Takeaway).*, \d stars?$/)
     .first()
     .click();
   await expect(getButton(page, 'Delete review')).toBeVisible();

@@ -6,7 +6,7 @@ import { formatVisitDate } from '../domain/dates';
 import type { Review } from '../domain/types';
 import { createThemedStyles, spacing } from '../theme';
 import { AppText } from './AppText';
-import { DishBadges } from './DishBadges';
+import { describeDishBadges, DishBadges } from './DishBadges';
 import { Icon } from './Icon';
 import { formatCount, joinDetails, kindLabels } from './labels';
 import { PressableArea } from './PressableArea';
@@ -33,12 +33,17 @@ export const ReviewRow = memo(function ReviewRow({
     review.forWhom,
   ]);
   const excerpt = review.notes ?? review.worked ?? (review.skip && `Skip: ${review.skip}`);
+  const labelParts = [
+    title,
+    details,
+    excerpt,
+    ...describeDishBadges(review.dishes),
+    formatCount(review.rating, 'star'),
+  ];
 
   return (
     <PressableArea
-      label={[title, formatCount(review.rating, 'star'), details, excerpt]
-        .filter(Boolean)
-        .join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ReviewDetail', { reviewId: review.id })}
       style={styles.row}
     >

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 type ReactTestInstance = ReturnType<typeof screen.getByText>;
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
@@ -16,7 +16,7 @@ export function findRestaurantRow(name: string) {
 
 /** Opens Restaurant Detail from Home. */
 export async function openRestaurant(name: string): Promise<void> {
-  fireEvent.press(await findRestaurantRow(name));
+  await fireEventAsync.press(await findRestaurantRow(name));
   await screen.findByRole('button', { name: 'Add review' });
 }
 

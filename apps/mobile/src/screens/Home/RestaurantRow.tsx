@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AverageRatingLabel } from '../../components/AverageRatingLabel';
 import { Badge } from '../../components/Badge';
-import { DishBadges } from '../../components/DishBadges';
+import { describeDishBadges, DishBadges } from '../../components/DishBadges';
 import { Divider } from '../../components/Divider';
 import { KindCaption } from '../../components/KindCaption';
-import { joinDetails, kindLabels, verdictLabels } from '../../components/labels';
+import { joinDetails, kindLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -16,6 +16,9 @@ import type { RestaurantListing } from '../../domain/types';
 import { spacing, useIsLargeText } from '../../theme';
 import { buildRestaurantMenu, buildSwipeActions } from '../RestaurantDetail/restaurantMenus';
 import type { RestaurantActions } from '../RestaurantDetail/useRestaurantActions';
+
+const ROW_PADDING = 14;
+const MONOGRAM_SIZE = 48;
 
 interface RestaurantRowProps {
   restaurant: RestaurantListing;
@@ -40,50 +43,54 @@ export const RestaurantRow = memo(function RestaurantRow({
   const labelParts = [
     name,
     closed && 'Closed',
-    averageRating !== null && `${averageRating.toFixed(1)} stars`,
+    averageRating?.toFixed(1),
     details,
-    ...topDishes.map((dish) => `${verdictLabels[dish.verdict]} ${dish.name}`),
+    ...describeDishBadges(topDishes),
   ];
 
   const content = (
-    <>
-      {!isLargeText && <MonogramTile name={name} isMuted={closed} />}
-      <View style={styles.text}>
-        <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
-          <View style={styles.name}>
-            <AppText preset="rowTitle" color={closed ? 'textSecondary' : 'text'}>
-              {name}
-            </AppText>
-            {closed && <Badge label="Closed" />}
-          </View>
-          {averageRating !== null && <AverageRatingLabel averageRating={averageRating} />}
+    <View style={styles.text}>
+      <View style={[styles.titleLine, isLargeText && styles.wrappingLine]}>
+        <View style={styles.name}>
+          <AppText preset="rowTitle" color={closed ? 'textSecondary' : 'text'}>
+            {name}
+          </AppText>
+          {closed && <Badge label="Closed" />}
         </View>
-        <KindCaption kind={kind} text={details} />
-        {topDishes.length > 0 && (
-          <View style={styles.dishes}>
-            <DishBadges dishes={topDishes} />
-          </View>
-        )}
+        {averageRating !== null && <AverageRatingLabel averageRating={averageRating} />}
       </View>
-    </>
+      <KindCaption kind={kind} text={details} />
+      {topDishes.length > 0 && (
+        <View style={styles.dishes}>
+          <DishBadges dishes={topDishes} />
+        </View>
+      )}
+    </View>
   );
 
   return (
     <>
       <SwipeableRow actions={buildSwipeActions(restaurant, actions)} resetKey={restaurant.id}>
         {(isOpen) => (
-          <PressableArea
-            label={labelParts.filter(Boolean).join(', ')}
-            onPress={isOpen ? undefined : () => actions.openRestaurant(restaurant)}
-            onLongPress={isOpen ? undefined : () => onOpenMenu(restaurant)}
-            accessibilityActions={menu.map(({ title }) => ({ name: title, label: title }))}
-            onAccessibilityAction={({ nativeEvent }) =>
-              menu.find(({ title }) => title === nativeEvent.actionName)?.onPress()
-            }
-            style={styles.row}
-          >
-            {content}
-          </PressableArea>
+          <>
+            <PressableArea
+              label={labelParts.filter(Boolean).join(', ')}
+              onPress={isOpen ? undefined : () => actions.openRestaurant(restaurant)}
+              onLongPress={isOpen ? undefined : () => onOpenMenu(restaurant)}
+              accessibilityActions={menu.map(({ title }) => ({ name: title, label: title }))}
+              onAccessibilityAction={({ nativeEvent }) =>
+                menu.find(({ title }) => title === nativeEvent.actionName)?.onPress()
+              }
+              style={[styles.row, !isLargeText && styles.indentedRow]}
+            >
+              {content}
+            </PressableArea>
+            {!isLargeText && (
+              <View style={styles.monogram}>
+                <MonogramTile name={name} isMuted={closed} />
+              </View>
+            )}
+          </>
         )}
       </SwipeableRow>
       <Divider style={styles.divider} />
@@ -92,13 +99,14 @@ export const RestaurantRow = memo(function RestaurantRow({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: 14,
+  row: { paddingHorizontal: spacing.gutter, paddingVertical: ROW_PADDING },
+  indentedRow: {
+    minHeight: MONOGRAM_SIZE + 2 * ROW_PADDING,
+    paddingLeft: spacing.gutter + MONOGRAM_SIZE + spacing.md,
   },
-  text: { flex: 1, gap: 3 },
+  // Laid over the row, because its letter is decoration and no part of the button's label.
+  monogram: { position: 'absolute', top: ROW_PADDING, left: spacing.gutter, pointerEvents: 'none' },
+  text: { gap: 3 },
   titleLine: {
     flexDirection: 'row',
     alignItems: 'flex-start',

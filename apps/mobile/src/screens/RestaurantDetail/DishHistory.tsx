@@ -36,7 +36,7 @@ export function DishHistory({ reviewsQuery, dish, onRename, onLeave }: DishHisto
       entry && (
         <PressableArea
           key={review.id}
-          label={[title, verdictLabels[entry.verdict], entry.note].filter(Boolean).join(', ')}
+          label={[title, entry.note, verdictLabels[entry.verdict]].filter(Boolean).join(', ')}
           onPress={() => {
             onLeave();
             navigation.navigate('ReviewDetail', { reviewId: review.id });

@@ -14,6 +14,8 @@ import {
 import { createTestDevice, renderApp } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
 
+const RATED_ROW_LABEL = /, \d\.\d, /;
+
 /** From the latest visit to the oldest: Luigi’s (closed), Siam Corner (takeaway), Blue Lantern. */
 async function createDeviceWithRestaurants() {
   const device = await createTestDevice();
@@ -32,7 +34,7 @@ async function createDeviceWithRestaurants() {
 }
 
 function waitForRows(expectedNames: string[]) {
-  return waitFor(() => expect(getRowTitles(/ stars, /)).toEqual(expectedNames));
+  return waitFor(() => expect(getRowTitles(RATED_ROW_LABEL)).toEqual(expectedNames));
 }
 
 async function chooseRowAction(name: string, title: string) {
@@ -57,7 +59,7 @@ test('a row shows the type, area, last visit, average and the dishes to order an
   await renderApp(device);
 
   expect(await findRestaurantRow('Blue Lantern')).toHaveTextContent(
-    /Blue Lantern4\.0Dine-in · Old Town · YesterdayDumplingsNoodles$/,
+    'Blue Lantern4.0Dine-in · Old Town · YesterdayDumplingsNoodles',
   );
 });
 
@@ -179,7 +181,7 @@ describe('a large notebook', () => {
     await loadGeneratedNotebook(device.database, reviewCount);
     const executeSpy = jest.spyOn(await device.services.openDatabase(), 'execute');
     await renderApp(device);
-    const rows = await screen.findAllByLabelText(/ stars, /);
+    const rows = await screen.findAllByLabelText(RATED_ROW_LABEL);
     screen.unmount();
     const queries = executeSpy.mock.calls.filter(([sql]) => /restaurant|review|dish/i.test(sql));
     return { rowCount: rows.length, queryCount: queries.length };

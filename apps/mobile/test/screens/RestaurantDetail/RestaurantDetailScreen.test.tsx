@@ -40,7 +40,9 @@ async function openReviewedRestaurant() {
 }
 
 function waitForReviews(expectedDates: string[]) {
-  return waitFor(() => expect(getRowTitles(/, \d stars?, /)).toEqual(expectedDates));
+  return waitFor(() =>
+    expect(getRowTitles(/(Dine-in|Takeaway).*, \d stars?$/)).toEqual(expectedDates),
+  );
 }
 
 async function typeDishName(dishName: string, newName: string) {

@@ -28,7 +28,7 @@ async function createDeviceWithVoiceReview(audioPath: string | null = AUDIO_FILE
 async function openReview(device: TestDevice) {
   await renderApp(device);
   await openRestaurant('Blue Lantern');
-  await pressButton(/, 4 stars, /);
+  await pressButton(/, 4 stars$/);
   await screen.findByRole('button', { name: 'Delete review' });
 }
 
