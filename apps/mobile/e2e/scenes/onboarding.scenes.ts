@@ -9,7 +9,7 @@ defineScene('onboarding-voice', {}, (page) => advanceToCard(page, 1));
 
 defineScene('onboarding-advisor', {}, (page) => advanceToCard(page, 2));
 
-defineScene('onboarding-privacy', { isLong: true }, (page) => advanceToCard(page, 3));
+defineScene('onboarding-privacy', {}, (page) => advanceToCard(page, 3));
 
 defineScene(
   'onboarding-sync-unavailable',

@@ -12,7 +12,7 @@ interface RestaurantDishRowProps {
   dish: RestaurantDish;
   /** The parts of the name that match a search. */
   matchRanges?: TextRange[];
-  /** Under a heading that gives the verdict, the row shows the restaurant's tile and no badge. */
+  /** In a list of one verdict, the row shows the restaurant's tile and no badge. */
   isGroupedByVerdict?: boolean;
 }
 

@@ -66,18 +66,13 @@ export function highlightMatches(text: string, phrases: readonly SearchPhrase[])
   return { text, ranges };
 }
 
-/** Returns one line from the first of `texts` that matches, starting shortly before the match. */
+/** Returns `text` as one line that starts shortly before its first match, or null without one. */
 export function buildExcerpt(
-  texts: readonly (string | null)[],
+  text: string,
   phrases: readonly SearchPhrase[],
-): HighlightedText {
-  for (const text of texts) {
-    const line = highlightMatches((text ?? '').replace(/\s+/g, ' '), phrases);
-    if (line.ranges[0]) {
-      return cutExcerpt(line, line.ranges[0].start);
-    }
-  }
-  return { text: '', ranges: [] };
+): HighlightedText | null {
+  const line = highlightMatches(text.replace(/\s+/g, ' '), phrases);
+  return line.ranges[0] ? cutExcerpt(line, line.ranges[0].start) : null;
 }
 
 function cutExcerpt(line: HighlightedText, matchStart: number): HighlightedText {

@@ -47,7 +47,7 @@ export function LicencesScreen() {
       ListHeaderComponent={
         <PageIntroduction
           title="Licences"
-          message="Aftertaste is built with open-source software, open fonts and icons by Font Awesome. Thank you to everyone who makes them."
+          message="Aftertaste is built on open-source work. Thank you to everyone who makes it."
         />
       }
     />

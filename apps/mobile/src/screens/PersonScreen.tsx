@@ -1,44 +1,35 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { verdictLabels } from '../components/labels';
 import { ListScreenLayout } from '../components/ListScreenLayout';
 import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { QueryFallback } from '../components/QueryFallback';
 import { RestaurantDishRow } from '../components/RestaurantDishRow';
 import { ReviewRow } from '../components/ReviewRow';
 import { StateView } from '../components/StateView';
-import { VerdictBadge } from '../components/VerdictBadge';
+import type { RestaurantDish, Review, Verdict } from '../domain/types';
 import { usePerson } from '../hooks/people';
 import { useReviewList } from '../hooks/reviews';
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
-import { PersonHeader, type PersonTab } from './Person/PersonHeader';
-import { buildDishItems, buildReviewItems, type PersonItem } from './Person/personItems';
+import { PersonHeader } from './Person/PersonHeader';
+import { PersonTabs, type PersonTab } from './Person/PersonTabs';
 
-function renderItem({ item }: { item: PersonItem }) {
-  switch (item.type) {
-    case 'heading':
-      return (
-        <View accessible role="heading" style={styles.heading}>
-          <VerdictBadge
-            verdict={item.verdict}
-            label={`${verdictLabels[item.verdict]} · ${item.dishCount.toLocaleString('en-US')}`}
-          />
-        </View>
-      );
-    case 'dish':
-      return <RestaurantDishRow dish={item.dish} isGroupedByVerdict />;
-    case 'review':
-      return <ReviewRow review={item.review} showsRestaurant />;
-  }
+const emptyTitles: Record<Verdict, string> = {
+  liked: 'No favourites yet',
+  neutral: 'Nothing so-so',
+  disliked: 'Nothing to avoid',
+};
+
+function isReview(item: Review | RestaurantDish): item is Review {
+  return 'id' in item;
 }
 
 export function PersonScreen({ route }: StackScreenProps<'Person'>) {
   const { personKey } = route.params;
   const personQuery = usePerson(personKey);
   const reviewsQuery = useReviewList({ personKey });
-  const [tab, setTab] = useState<PersonTab>('dishes');
+  const [selectedTab, setSelectedTab] = useState<PersonTab>();
   const person = personQuery.data;
 
   if (!person) {
@@ -51,28 +42,46 @@ export function PersonScreen({ route }: StackScreenProps<'Person'>) {
     );
   }
 
-  const isDishesTab = tab === 'dishes';
+  // Dishes are sorted by verdict, so the screen opens on the first tab that has content.
+  const tab = selectedTab ?? person.dishes[0]?.latestVerdict ?? 'reviews';
+  const showsReviews = tab === 'reviews';
   return (
-    <ListScreenLayout
+    <ListScreenLayout<Review | RestaurantDish>
       title={person.name}
-      data={isDishesTab ? buildDishItems(person.dishes) : buildReviewItems(reviewsQuery.data ?? [])}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
+      data={
+        showsReviews
+          ? reviewsQuery.data
+          : person.dishes.filter((dish) => dish.latestVerdict === tab)
+      }
+      keyExtractor={(item) => (isReview(item) ? item.id : `${item.restaurantId} ${item.nameKey}`)}
+      getItemType={(item) => (isReview(item) ? 'review' : 'dish')}
+      renderItem={({ item }) =>
+        isReview(item) ? (
+          <ReviewRow review={item} showsRestaurant />
+        ) : (
+          <RestaurantDishRow dish={item} isGroupedByVerdict />
+        )
+      }
       onEndReached={
-        isDishesTab ? undefined : () => void reviewsQuery.fetchNextPage({ cancelRefetch: false })
+        showsReviews ? () => void reviewsQuery.fetchNextPage({ cancelRefetch: false }) : undefined
       }
       onEndReachedThreshold={2}
-      ListHeaderComponent={<PersonHeader person={person} tab={tab} onSelectTab={setTab} />}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <PersonHeader name={person.name} />
+          <PersonTabs person={person} selectedTab={tab} onSelect={setSelectedTab} />
+        </View>
+      }
       ListEmptyComponent={
-        isDishesTab ? (
-          <StateView
-            icon="person"
-            title="No dishes yet"
-            message="Add dishes to these reviews, and you’ll see what went down well and what didn’t."
-          />
-        ) : (
+        showsReviews ? (
           <QueryFallback query={reviewsQuery} />
+        ) : (
+          <StateView
+            icon={tab}
+            tone={tab}
+            title={emptyTitles[tab]}
+            message={`Dishes you mark as ${tab} in this person’s reviews will show up here.`}
+          />
         )
       }
     />
@@ -80,5 +89,5 @@ export function PersonScreen({ route }: StackScreenProps<'Person'>) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.lg },
+  header: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

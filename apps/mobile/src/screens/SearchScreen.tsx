@@ -54,7 +54,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
           icon="search"
           tone="muted"
           title={`Nothing for “${searchedText}”`}
-          message="Check the spelling, or try just the start of a word."
+          message="Check the spelling, or try fewer letters."
         >
           <Button label="Clear search" variant="tinted" onPress={() => changeText('')} />
         </StateView>

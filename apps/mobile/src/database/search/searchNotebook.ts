@@ -21,7 +21,11 @@ export interface SearchGroup<Item> {
   items: (Item & { title: HighlightedText })[];
 }
 
+export type NoteField = 'notes' | 'worked' | 'skip' | 'dishNote';
+
 export interface NoteResult {
+  /** The field that the excerpt is from. */
+  field: NoteField;
   reviewId: string;
   restaurantId: string;
   restaurantName: string;
@@ -116,8 +120,34 @@ async function searchPeople({ database, phrases, limit }: SearchRequest) {
   }));
 }
 
+/** `dishNotes` holds one note on each line. */
+type NoteTexts = Pick<Review, 'notes' | 'worked' | 'skip'> & { dishNotes: string | null };
+
+function findNoteExcerpt(
+  { notes, worked, skip, dishNotes }: NoteTexts,
+  phrases: SearchPhrase[],
+): { field: NoteField; title: HighlightedText } {
+  const candidates: [NoteField, string | null][] = [
+    ['notes', notes],
+    ['worked', worked],
+    ['skip', skip],
+    ...(dishNotes?.split('\n') ?? []).map((note): [NoteField, string] => ['dishNote', note]),
+  ];
+  for (const [field, text] of candidates) {
+    const title = buildExcerpt(text ?? '', phrases);
+    if (title) {
+      return { field, title };
+    }
+  }
+  // A phrase of several tokens can match across the boundary of two fields.
+  return {
+    field: 'notes',
+    title: { text: notes ?? worked ?? skip ?? dishNotes ?? '', ranges: [] },
+  };
+}
+
 async function searchNotes({ database, phrases, limit }: SearchRequest) {
-  type Row = NoteResult & Pick<Review, 'notes' | 'worked' | 'skip'> & { dishNotes: string | null };
+  type Row = Omit<NoteResult, 'field'> & NoteTexts;
   const { rows } = await sql<Counted<Row>>`
     SELECT reviewId, restaurantId, restaurant.name AS restaurantName, visitDate,
       notes, worked, skip, ${DISH_NOTES} AS dishNotes,
@@ -129,7 +159,7 @@ async function searchNotes({ database, phrases, limit }: SearchRequest) {
     ORDER BY searchId DESC`.execute(database);
   return buildGroup(rows, ({ notes, worked, skip, dishNotes, totalCount, ...result }) => ({
     ...result,
-    title: buildExcerpt([notes, worked, skip, dishNotes], phrases),
+    ...findNoteExcerpt({ notes, worked, skip, dishNotes }, phrases),
   }));
 }
 

@@ -60,6 +60,7 @@ export function AdvisorIllustration({ isCompact }: IllustrationProps) {
 const useStyles = createThemedStyles((colors) => ({
   question: {
     alignSelf: 'flex-end',
+    marginTop: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: 20,

@@ -41,8 +41,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xl,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
   },
-  shortContent: { gap: spacing.lg, paddingVertical: 0 },
+  shortContent: { gap: spacing.lg, paddingTop: 0, paddingBottom: spacing.xs },
   text: { gap: spacing.sm },
 });

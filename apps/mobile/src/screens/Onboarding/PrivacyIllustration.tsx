@@ -91,7 +91,7 @@ export function PrivacyIllustration({ isCompact }: IllustrationProps) {
               <Icon name="lock" size={17} color="onPrimary" maxScale={1} />
             </View>
           </View>
-          <PartCaption title="Your phone" detail="Keeps everything" />
+          <PartCaption title="Your phone" detail="Keeps it all" />
         </View>
         <View style={styles.drawing}>
           <ExchangeArrows />
@@ -100,7 +100,7 @@ export function PrivacyIllustration({ isCompact }: IllustrationProps) {
           <View style={styles.drawing}>
             <IconDisc icon="ai" />
           </View>
-          <PartCaption title="AI service" detail="Keeps nothing" />
+          <PartCaption title="AI service" detail="Keeps none of it" />
         </View>
       </View>
     </IllustrationPanel>

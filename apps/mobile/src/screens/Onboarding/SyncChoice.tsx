@@ -18,7 +18,7 @@ export function SyncChoice({ isDisabled }: { isDisabled: boolean }) {
         <SwitchRow
           icon="cloud"
           title="Enable sync?"
-          subtitle={`Uses your own ${cloudNames[provider]}`}
+          subtitle={`With your ${cloudNames[provider]}`}
           isOn={status.state !== 'off'}
           isDisabled={isDisabled}
           onChange={(isOn) => setSyncEnabled.mutate(isOn)}

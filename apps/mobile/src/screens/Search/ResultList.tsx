@@ -47,6 +47,7 @@ export function ResultList({ items, searchedText, onShowMore }: ResultListProps)
             accessibilityLabel={`Show more, ${formatCount(item.count, groupLabels[item.group].singular, item.group)} left`}
             icon="chevronDown"
             onPress={() => onShowMore(item.group)}
+            style={styles.showMore}
           />
         );
       case 'restaurants':
@@ -83,5 +84,6 @@ export function ResultList({ items, searchedText, onShowMore }: ResultListProps)
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  showMore: { paddingVertical: spacing.sm },
   heading: { paddingTop: spacing.lg },
 });

@@ -11,6 +11,13 @@ import type { TextRange } from '../../domain/highlight';
 import type { RestaurantListing } from '../../domain/types';
 import type { SearchResult } from './searchItems';
 
+const noteFieldLabels: Record<SearchResult<'notes'>['field'], string | null> = {
+  notes: null,
+  worked: 'What worked',
+  skip: 'What to skip',
+  dishNote: 'Dish note',
+};
+
 interface RestaurantResultRowProps {
   restaurant: RestaurantListing;
   nameRanges?: TextRange[];
@@ -71,7 +78,11 @@ export function PersonResultRow({ person }: { person: SearchResult<'people'> }) 
 
 export function NoteResultRow({ note }: { note: SearchResult<'notes'> }) {
   const navigation = useNavigation();
-  const details = joinDetails([note.restaurantName, formatVisitDate(note.visitDate)]);
+  const details = joinDetails([
+    noteFieldLabels[note.field],
+    note.restaurantName,
+    formatVisitDate(note.visitDate),
+  ]);
   return (
     <ResultRow
       labelParts={[note.title.text, details]}

@@ -14,7 +14,7 @@ import { RestaurantResultRow } from './ResultRows';
 
 const PERSON_COUNT = 8;
 const RESTAURANT_COUNT = 5;
-const DISH_COUNT = 6;
+const DISH_COUNT = 5;
 
 function listLikedDishNames(restaurants: RestaurantListing[]): string[] {
   const names = restaurants

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { formatCount } from '../../components/labels';
 import { MenuRow } from '../../components/MenuRow';
 import { useExportCsv } from '../../hooks/csvExport';
 import { useReviewCount } from '../../hooks/reviews';
+import { spacing } from '../../theme';
 
 function describeExport(reviewCount: number | undefined, isExporting: boolean): string {
   if (isExporting) {
@@ -22,7 +23,7 @@ export function ExportRow() {
   const reviewCount = useReviewCount().data;
   const exportCsv = useExportCsv();
   return (
-    <View>
+    <View style={exportCsv.isError && styles.rowWithError}>
       <MenuRow
         icon="export"
         title="Export CSV"
@@ -40,3 +41,7 @@ export function ExportRow() {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rowWithError: { paddingBottom: spacing.md },
+});

@@ -86,6 +86,27 @@ describe('results', () => {
     expect(await screen.findByText('The terrace')).toBeOnTheScreen();
   });
 
+  test('a note says that it is about what to skip', async () => {
+    await openSearch({ notes: 'Quiet', skip: 'The noodles' });
+
+    typeSearchText('noodles');
+
+    expect(await screen.findByText('What to skip · Blue Lantern · Today')).toBeOnTheScreen();
+  });
+
+  test('a dish note is shown without the notes of other dishes', async () => {
+    await openSearch({
+      dishes: [
+        buildDish('Tortilla', 'liked', { note: 'Runny' }),
+        buildDish('Peppers', 'disliked', { note: 'Burnt' }),
+      ],
+    });
+
+    typeSearchText('runny');
+
+    expect(await screen.findByLabelText(/^Runny, Dish note/)).toBeOnTheScreen();
+  });
+
   test('a person opens the Person screen', async () => {
     await openSearch({ forWhom: 'Maya and me' });
     typeSearchText('may');
