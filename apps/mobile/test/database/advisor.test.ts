@@ -98,3 +98,12 @@ test('a citation loses its restaurant once that is deleted', async () => {
     { restaurant: { name: 'Other' } },
   ]);
 });
+
+test('a message is not stored in a notebook without reviews', async () => {
+  const emptyDatabase = await openTestDatabase();
+  const message = { id: 'm1', question: 'Where?', answer: 'Here.', citations: [] };
+
+  await insertAdvisorMessage(emptyDatabase, message);
+
+  expect(await listAdvisorMessages(emptyDatabase)).toEqual([]);
+});

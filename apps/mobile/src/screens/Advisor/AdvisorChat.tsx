@@ -17,6 +17,7 @@ import { spacing, useIsLargeText } from '../../theme';
 import { describeContext, NO_REVIEWS_MESSAGE } from './advisorText';
 import { MessageList } from './MessageList';
 import { QuestionComposer } from './QuestionComposer';
+import { SuggestionList } from './SuggestionList';
 import { WelcomeView } from './WelcomeView';
 
 interface AdvisorChatProps {
@@ -38,6 +39,7 @@ export function AdvisorChat({ context, messages }: AdvisorChatProps) {
   const hasItems = items.length > 0;
   const hasReviews = context.reviewCount > 0;
   const canAsk = isOnline && hasReviews;
+  const isBusy = unansweredQuestion?.failure === null;
   const nextQuestions = context.suggestedQuestions.filter(
     (question) => question !== items.at(-1)?.question,
   );
@@ -58,11 +60,24 @@ export function AdvisorChat({ context, messages }: AdvisorChatProps) {
     }
   }
 
-  // With large text the note scrolls with the content, which leaves the answers enough height.
   const contextNote = (
     <AppText preset="caption" color="textSecondary" isCentered style={styles.contextNote}>
       {describeContext(context)}
     </AppText>
+  );
+  // With large text, the suggestions and the note scroll, which leaves the answers enough height.
+  const showsChips = hasItems && !isLargeText;
+  const footer = (
+    <>
+      {!showsChips && (
+        <SuggestionList
+          questions={nextQuestions}
+          isDisabled={!canAsk || isBusy}
+          onAsk={askQuestion}
+        />
+      )}
+      {isLargeText && contextNote}
+    </>
   );
   const offlineMessage = isLargeText ? 'You’re offline.' : 'You’re offline. Reconnect to ask.';
 
@@ -85,19 +100,9 @@ export function AdvisorChat({ context, messages }: AdvisorChatProps) {
         }
       >
         {hasItems ? (
-          <MessageList
-            items={items}
-            canRetry={canAsk}
-            onRetry={askQuestion}
-            footer={isLargeText ? contextNote : null}
-          />
+          <MessageList items={items} canRetry={canAsk} onRetry={askQuestion} footer={footer} />
         ) : (
-          <WelcomeView
-            questions={context.suggestedQuestions}
-            canAsk={canAsk}
-            onAsk={askQuestion}
-            footer={isLargeText ? contextNote : null}
-          />
+          <WelcomeView footer={footer} />
         )}
         {!canAsk && (
           <View style={styles.banner}>
@@ -109,9 +114,9 @@ export function AdvisorChat({ context, messages }: AdvisorChatProps) {
           </View>
         )}
         <QuestionComposer
-          suggestedQuestions={hasItems && canAsk ? nextQuestions : []}
+          suggestedQuestions={showsChips && canAsk ? nextQuestions : []}
           isDisabled={!canAsk}
-          isBusy={unansweredQuestion?.failure === null}
+          isBusy={isBusy}
           onAsk={askQuestion}
         />
         {!isLargeText && contextNote}

@@ -19,18 +19,23 @@ export function CitationCard({ restaurant, onPress }: CitationCardProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { name, closed, averageRating, lastVisitDate } = restaurant;
-  const details = joinDetails([
-    closed && 'Closed',
-    averageRating !== null && `${averageRating.toFixed(1)} stars`,
-    lastVisitDate ? `last visit ${formatInlineDate(lastVisitDate)}` : 'No reviews',
-  ]);
+  const rating = averageRating?.toFixed(1);
+  // No-break spaces keep the date on one line.
+  const visit = lastVisitDate
+    ? `last visit ${formatInlineDate(lastVisitDate).replaceAll(' ', '\u00A0')}`
+    : 'no reviews';
+  const status = closed ? 'Closed' : visit;
   return (
-    <PressableArea label={`${name}, ${details}`} onPress={onPress} style={styles.card}>
+    <PressableArea
+      label={[name, rating && `${rating} stars`, status].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.card}
+    >
       {!isLargeText && <MonogramTile name={name} isSmall isMuted={closed} />}
       <View style={styles.text}>
         <AppText preset="bodyStrong">{name}</AppText>
         <AppText preset="caption" color="textSecondary">
-          {details}
+          {joinDetails([rating && `★\u00A0${rating}`, status])}
         </AppText>
       </View>
       <Icon name="chevronRight" size={12} color="iconMuted" />

@@ -48,16 +48,16 @@ export const AnswerBubble = memo(function AnswerBubble({ message }: { message: A
   return (
     <ReplyBubble>
       <AppText>
-        {splitAnswer(message).map(({ text, restaurantId }, index) =>
-          restaurantId === null ? (
+        {splitAnswer(message).map(({ text, mention }) =>
+          mention === null ? (
             text
           ) : (
             <AppText
-              key={index}
+              key={mention.start}
               role="link"
               preset="bodyStrong"
               color="primary"
-              onPress={() => openRestaurant(restaurantId)}
+              onPress={() => openRestaurant(mention.restaurantId)}
             >
               {text}
             </AppText>
@@ -98,7 +98,8 @@ export function FailureBubble({ failure, canRetry, onRetry }: FailureBubbleProps
   const styles = useStyles();
   return (
     <ReplyBubble>
-      <FieldError message={failureMessages[failure]} />
+      <FieldError message="No answer" />
+      <AppText>{failureMessages[failure]}</AppText>
       <TextButton
         label="Try again"
         icon="retry"

@@ -15,7 +15,7 @@ interface MessageListProps {
   items: ChatItem[];
   canRetry: boolean;
   onRetry: (question: string) => void;
-  footer: ReactElement | null;
+  footer: ReactElement;
 }
 
 /** Scrolls to the start of the newest pair, so that a long answer is read from its beginning. */

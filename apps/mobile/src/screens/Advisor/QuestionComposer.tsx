@@ -43,7 +43,7 @@ export function QuestionComposer({
   }
 
   return (
-    <View>
+    <View style={styles.composer}>
       {question === '' && suggestedQuestions.length > 0 && (
         <ChipRow isScrollable>
           {suggestedQuestions.map((suggestion) => (
@@ -62,14 +62,15 @@ export function QuestionComposer({
           <AppText
             preset="barCaption"
             color={isTooLong ? 'errorText' : 'textSecondary'}
-            aria-label={`${question.length} of ${MAX_QUESTION_LENGTH} characters`}
             style={styles.counter}
           >
             {question.length}/{MAX_QUESTION_LENGTH}
           </AppText>
         </View>
       )}
-      <View style={[styles.field, isTooLong && styles.invalidField]}>
+      <View
+        style={[styles.field, isLargeText && styles.largeField, isTooLong && styles.invalidField]}
+      >
         <AppTextInput
           label={INPUT_LABEL}
           placeholder={isLargeText ? 'Ask' : INPUT_LABEL}
@@ -99,6 +100,7 @@ export function QuestionComposer({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  composer: { paddingTop: spacing.xs },
   limit: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -120,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  largeField: { alignItems: 'center', paddingRight: spacing.sm },
   invalidField: { borderColor: colors.errorText },
   input: { flex: 1, maxHeight: 116, paddingTop: spacing.md, paddingBottom: spacing.md },
   disabledInput: { opacity: 0.5 },

@@ -1,24 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { PressableArea } from '../../components/PressableArea';
-import { StateView } from '../../components/StateView';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { Illustration } from '../../components/Illustration';
+import { spacing, useIsLargeText } from '../../theme';
 
-const MAX_QUESTION_COUNT = 4;
+const MIN_ILLUSTRATED_HEIGHT = 720;
 
-interface WelcomeViewProps {
-  questions: string[];
-  canAsk: boolean;
-  onAsk: (question: string) => void;
-  footer: ReactNode;
-}
-
-/** The state with reviews but no questions yet. */
-export function WelcomeView({ questions, canAsk, onAsk, footer }: WelcomeViewProps) {
-  const styles = useStyles();
+/** The state with reviews but no questions yet. Its introduction gives way to the suggestions. */
+export function WelcomeView({ footer }: { footer: ReactNode }) {
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
@@ -26,49 +18,31 @@ export function WelcomeView({ questions, canAsk, onAsk, footer }: WelcomeViewPro
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <StateView
-        icon="ai"
-        tone="ai"
-        title="What are you hungry for?"
-        message="Every answer comes from your own reviews."
-      />
-      {questions.slice(0, MAX_QUESTION_COUNT).map((question) => (
-        <PressableArea
-          key={question}
-          label={question}
-          disabled={!canAsk}
-          onPress={() => onAsk(question)}
-          style={styles.question}
-        >
-          <View style={styles.questionText}>
-            <AppText>{question}</AppText>
-          </View>
-          <Icon name="arrowUp" size={13} color="aiTitle" />
-        </PressableArea>
-      ))}
+      <View style={styles.introduction}>
+        {!isLargeText && height >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon="ai" tone="ai" />}
+        <AppText role="heading" preset="heading" isCentered>
+          What are you hungry for?
+        </AppText>
+        {!isLargeText && (
+          <AppText color="textSecondary" isCentered>
+            Answers come from your own reviews.
+          </AppText>
+        )}
+      </View>
       {footer}
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  content: {
+  content: { flexGrow: 1 },
+  introduction: {
     flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.md,
-  },
-  question: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.aiBorder,
-    backgroundColor: colors.aiFill,
   },
-  questionText: { flex: 1 },
-}));
+});

@@ -6,8 +6,8 @@ export const NO_REVIEWS_MESSAGE = 'Add a few reviews first.';
 export const failureMessages: Record<QuestionFailure, string> = {
   timeout: 'The Advisor took too long to answer.',
   network: 'The Advisor couldn’t be reached. Check your connection.',
-  invalidResponse: 'No answer got through. This Wi-Fi may need you to sign in.',
-  unavailable: 'The Advisor is busy right now. Give it a moment.',
+  invalidResponse: 'Nothing got through. This Wi-Fi may need you to sign in.',
+  unavailable: 'The Advisor is busy right now.',
   refused: 'The Advisor couldn’t take this question. Try other words.',
   cancelled: 'This question was stopped.',
   storage: 'Your phone couldn’t save the answer. It may be out of space.',

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../hooks/connectivity';
 import { useRestaurant } from '../../hooks/restaurants';
 import { useSummaryGeneration } from '../../hooks/summary';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '../../theme';
+import { SummaryText } from './SummaryText';
 
 type PanelState = 'generating' | 'offline' | 'failed' | 'idle';
 
@@ -21,7 +22,7 @@ const FAILURE_LABEL = 'Couldn’t refresh';
 
 const missingSummaryMessages = {
   offline: 'You’re offline, so there’s no summary yet. Your dishes and reviews are all below.',
-  failed: 'The AI service didn’t send a summary. Try again in a moment.',
+  failed: 'The AI service didn’t send a summary. Your dishes and reviews are all below.',
   idle: 'Tap Refresh for a few lines on what to order here and what to skip.',
 };
 
@@ -54,10 +55,10 @@ export function SummaryPanel({ restaurantId }: { restaurantId: string }) {
 
   function renderSummary() {
     if (restaurant?.summary) {
-      return <AppText selectable>{restaurant.summary}</AppText>;
+      return <SummaryText restaurantId={restaurantId} summary={restaurant.summary} />;
     }
     if (state === 'generating') {
-      return <SkeletonParagraph label="Writing the summary" lineCount={4} />;
+      return <SkeletonParagraph label="Writing the summary" lineCount={5} />;
     }
     return <AppText color="textSecondary">{missingSummaryMessages[state]}</AppText>;
   }
@@ -91,8 +92,8 @@ function RefreshAction({ state, onRefresh }: { state: PanelState; onRefresh: () 
   if (state === 'idle' || state === 'failed') {
     return (
       <TextButton
-        label="Refresh"
-        accessibilityLabel="Refresh summary"
+        label={state === 'failed' ? 'Try again' : 'Refresh'}
+        accessibilityLabel={state === 'failed' ? 'Try again, summary' : 'Refresh summary'}
         preset="tabTitle"
         color="aiTitle"
         onPress={onRefresh}
