@@ -11,7 +11,7 @@ test('acceptance 8: a dish is found offline and opens its restaurant', async ({ 
   await page.context().setOffline(true);
 
   await searchNotebook(page, 'pad');
-  await getButton(page, 'Pad Thai, Liked, Siam Corner · once').click();
+  await getButton(page, 'Pad Thai, Siam Corner · once, Liked').click();
 
   await expect(page.getByRole('heading', { name: 'Siam Corner' })).toBeVisible();
   await expect(getButton(page, 'Add review')).toBeVisible();
@@ -20,7 +20,7 @@ test('acceptance 8: a dish is found offline and opens its restaurant', async ({ 
 test('the search field keeps the focus as the results come and go', async ({ page }) => {
   await openApp(page, { notebook: 'sample' });
   await searchNotebook(page, 'pad');
-  await expect(getButton(page, /^Pad Thai, Liked/)).toBeVisible();
+  await expect(getButton(page, /^Pad Thai, Siam Corner/)).toBeVisible();
 
   await page.keyboard.type('zz');
 

@@ -45,7 +45,7 @@ defineScene('person-dishes', { notebook: 'sample' }, (page) => openPerson(page, 
 
 defineScene('person-reviews', { notebook: 'sample' }, async (page) => {
   await openPerson(page, 'Maya');
-  await page.getByRole('tab', { name: /^Reviews/ }).click();
+  await page.getByRole('tab', { name: /Reviews$/ }).click();
   await expect(getButton(page, /^Blue Lantern, .* stars$/).first()).toBeVisible();
 });
 
@@ -56,9 +56,9 @@ defineScene('person-empty-tab', { notebook: 'empty' }, async (page) => {
   await page.keyboard.press('Enter');
   await getOverallStar(page, 4).click();
   await getButton(page, /^Someone else/).click();
-  await page.keyboard.type(name);
+  await getTextbox(page, 'Names, separated by commas').fill(name);
   await saveReview(page);
   await getButton(page, 'Restaurants').click();
   await openPerson(page, name);
-  await page.getByRole('tab', { name: /^Disliked/ }).click();
+  await page.getByRole('tab', { name: /Disliked$/ }).click();
 });

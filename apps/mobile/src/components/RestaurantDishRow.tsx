@@ -34,7 +34,7 @@ export function RestaurantDishRow({
   ]);
   return (
     <ResultRow
-      labelParts={[name, verdictLabels[latestVerdict], details]}
+      labelParts={[name, details, verdictLabels[latestVerdict]]}
       title={<HighlightedLabel text={name} ranges={matchRanges} />}
       caption={details}
       leading={

@@ -6,13 +6,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 
+const TILE_SIZE = 36;
+
 interface ResultRowProps {
-  /** The parts of the accessibility label, in reading order. */
+  /** The parts of the accessibility label, in the order of the visible text. */
   labelParts: (string | null | false)[];
   title: ReactNode;
   titlePreset?: TextPreset;
   caption: ReactNode;
-  /** A tile before the text. It is omitted when the text is large. */
+  /** A small `MonogramTile` before the text. It is omitted when the text is large. */
   leading?: ReactNode;
   /** Badges that replace the chevron. They move below the text when the text is large. */
   trailing?: ReactNode;
@@ -32,22 +34,26 @@ export function ResultRow({
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const badges = Boolean(trailing) && <View style={styles.badges}>{trailing}</View>;
+  const showsTile = Boolean(leading) && !isLargeText;
   return (
-    <PressableArea
-      label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
-      {!isLargeText && leading}
-      <View style={styles.text}>
-        <AppText preset={titlePreset}>{title}</AppText>
-        <AppText preset="caption" color="textSecondary">
-          {caption}
-        </AppText>
-        {isLargeText && badges}
-      </View>
-      {!isLargeText && (badges || <Icon name="chevronRight" size={13} color="iconMuted" />)}
-    </PressableArea>
+    <View>
+      <PressableArea
+        label={labelParts.filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={[styles.row, showsTile && styles.indentedRow]}
+      >
+        <View style={styles.text}>
+          <AppText preset={titlePreset}>{title}</AppText>
+          <AppText preset="caption" color="textSecondary">
+            {caption}
+          </AppText>
+          {isLargeText && badges}
+        </View>
+        {!isLargeText && (badges || <Icon name="chevronRight" size={13} color="iconMuted" />)}
+      </PressableArea>
+      {/* Drawn over the button, so that its letter is not part of the button's text. */}
+      {showsTile && <View style={styles.tile}>{leading}</View>}
+    </View>
   );
 }
 
@@ -59,6 +65,14 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
+  },
+  indentedRow: { paddingLeft: TILE_SIZE + spacing.md },
+  tile: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   text: { flex: 1, gap: 2 },
   badges: {

@@ -30,7 +30,7 @@ export const ONBOARDING_CARDS: OnboardingCard[] = [
     icon: 'ai',
   },
   {
-    title: 'Your notebook, on your phone',
+    title: 'Your notebook, on\u00a0your phone',
     message:
       'No account, no ads. Audio and text go to our AI service to write reviews, summaries and answers, and aren’t kept there.',
     Illustration: PrivacyIllustration,

@@ -24,11 +24,12 @@ function CountTile({ tab, count, isSelected, onPress }: CountTileProps) {
   const isLargeText = useIsLargeText();
   const isReviews = tab === 'reviews';
   const title = isReviews ? 'Reviews' : verdictLabels[tab];
+  const countText = count.toLocaleString('en-US');
   const tone = tones[isReviews ? 'primary' : tab];
   return (
     <PressableArea
       role="tab"
-      label={`${title}, ${count}`}
+      label={`${countText} ${title}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={[
@@ -42,7 +43,7 @@ function CountTile({ tab, count, isSelected, onPress }: CountTileProps) {
     >
       {!isLargeText && <Icon name={isReviews ? 'star' : tab} size={14} color={tone.text} />}
       <AppText preset="rowTitle" color={isSelected ? tone.text : 'text'}>
-        {count.toLocaleString('en-US')}
+        {countText}
       </AppText>
       <AppText preset="caption" color={isSelected ? tone.text : 'textSecondary'}>
         {title}

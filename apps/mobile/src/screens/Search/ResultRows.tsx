@@ -36,9 +36,9 @@ export function RestaurantResultRow({
     <ResultRow
       labelParts={[
         name,
+        joinDetails([kindLabels[kind], area]),
         closed && 'Closed',
         isRated && `${averageRating.toFixed(1)} stars`,
-        joinDetails([kindLabels[kind], area]),
       ]}
       title={<HighlightedLabel text={name} ranges={nameRanges} />}
       caption={

@@ -25,21 +25,21 @@ async function openMaya(...reviews: Partial<ReviewValues>[]): Promise<void> {
 test('the person’s own liked dishes are shown first', async () => {
   await openMaya(MAYA_REVIEW, TOM_REVIEW);
 
-  expect(getRowTitles(/ · once$/)).toEqual(['Dumplings']);
+  expect(getRowTitles(/ · once, /)).toEqual(['Dumplings']);
 });
 
 test('Disliked lists what the person disliked', async () => {
   await openMaya(MAYA_REVIEW);
 
-  await pressControl('tab', 'Disliked, 1');
+  await pressControl('tab', '1 Disliked');
 
-  expect(getRowTitles(/ · once$/)).toEqual(['Noodles']);
+  expect(getRowTitles(/ · once, /)).toEqual(['Noodles']);
 });
 
 test('a verdict without dishes has an empty state', async () => {
   await openMaya(MAYA_REVIEW);
 
-  await pressControl('tab', 'Neutral, 0');
+  await pressControl('tab', '0 Neutral');
 
   expect(screen.getByText('Nothing so-so')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('a verdict without dishes has an empty state', async () => {
 test('a dish opens its restaurant', async () => {
   await openMaya(MAYA_REVIEW);
 
-  await pressButton(/^Dumplings, Liked, Blue Lantern/);
+  await pressButton(/^Dumplings, Blue Lantern/);
 
   expect(await screen.findByRole('heading', { name: 'Blue Lantern' })).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test('a dish opens its restaurant', async () => {
 test('Reviews lists only the person’s reviews', async () => {
   await openMaya(MAYA_REVIEW, TOM_REVIEW);
 
-  await pressControl('tab', 'Reviews, 1');
+  await pressControl('tab', '1 Reviews');
 
   await screen.findByLabelText(/, 4 stars/);
   expect(getRowTitles(/, 4 stars/)).toEqual(['Blue Lantern']);
@@ -64,12 +64,12 @@ test('Reviews lists only the person’s reviews', async () => {
 test('a person without dishes opens on Reviews', async () => {
   await openMaya({ forWhom: 'Maya' });
 
-  expect(screen.getByRole('tab', { name: 'Reviews, 1' })).toBeSelected();
+  expect(screen.getByRole('tab', { name: '1 Reviews' })).toBeSelected();
 });
 
 test('deleting the person’s last review is explained', async () => {
   await openMaya(MAYA_REVIEW);
-  await pressControl('tab', 'Reviews, 1');
+  await pressControl('tab', '1 Reviews');
   await pressButton(/^Blue Lantern, Today/);
 
   await pressButton(/^Delete/);

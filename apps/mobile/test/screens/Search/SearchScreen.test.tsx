@@ -63,7 +63,7 @@ describe('results', () => {
 
     typeSearchText('PADRO');
 
-    const row = within(await screen.findByRole('button', { name: /^Hot Padrón peppers, Liked/ }));
+    const row = within(await screen.findByRole('button', { name: /^Hot Padrón peppers, / }));
     expect(row.getByText('Padró')).toHaveStyle({ backgroundColor: lightColors.primaryTint });
     expect(row.getByText('Hot Padrón peppers')).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('results', () => {
     await openSearch(SIAM_CORNER, SIAM_CORNER);
     typeSearchText('pad');
 
-    await pressButton('Pad Thai, Liked, Siam Corner · twice');
+    await pressButton('Pad Thai, Siam Corner · twice, Liked');
 
     expect(await screen.findByRole('heading', { name: 'Siam Corner' })).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('results', () => {
   test('follow a change that was made in an opened result', async () => {
     await openSearch(SIAM_CORNER);
     typeSearchText('pad');
-    await pressButton(/^Pad Thai, Liked/);
+    await pressButton(/^Pad Thai, Siam Corner/);
     await chooseRestaurantAction('Mark closed');
 
     await pressButton('Search');
@@ -137,7 +137,7 @@ describe('a long group', () => {
 
     await pressButton('Show more, 2 dishes left');
 
-    await waitFor(() => expect(getRowTitles(/^Taco ., Liked/)).toHaveLength(7));
+    await waitFor(() => expect(getRowTitles(/^Taco ., /)).toHaveLength(7));
     expect(screen.queryByText('Show more')).toBeNull();
   });
 
@@ -148,7 +148,7 @@ describe('a long group', () => {
 
     typeSearchText('taco');
 
-    await waitFor(() => expect(getRowTitles(/^Taco ., Liked/)).toHaveLength(5));
+    await waitFor(() => expect(getRowTitles(/^Taco ., /)).toHaveLength(5));
   });
 });
 
