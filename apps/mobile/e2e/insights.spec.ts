@@ -16,7 +16,7 @@ test('acceptance 6: a summary is dated after an edit made during its generation'
   await expect(getText(page, 'Writing…')).toBeVisible();
 
   await page.clock.setSystemTime('2026-05-04T19:10:00');
-  await getButton(page, /^Today, 5 stars/).click();
+  await getButton(page, /^Today, .*5 stars$/).click();
   await getButton(page, 'Edit').click();
   await getOverallStar(page, 2).click();
   await getButton(page, 'Save review').click();

@@ -60,12 +60,12 @@ describe.each([false, true])('in a session with syncEnabled=%s', (syncEnabled) =
   test('no request carries a UUID, a cookie or an identifying header', () => {
     expect(device.api.requests).toHaveLength(4);
     for (const request of device.api.requests) {
-      const { headers, withCredentials, params, auth } = request.config as typeof request.config & {
-        params: unknown;
-      };
+      const { config } = request;
       expect(JSON.stringify(getFields(request))).not.toMatch(UUID_PATTERN);
-      expect(Object.keys(headers).sort()).toEqual(['Accept', 'Content-Type']);
-      expect([withCredentials, params, auth]).toEqual([false, undefined, undefined]);
+      expect(Object.keys(config.headers).sort()).toEqual(['Accept', 'Content-Type']);
+      expect(config.withCredentials).toBe(false);
+      expect(config.params).toBeUndefined();
+      expect(config.auth).toBeUndefined();
     }
   });
 

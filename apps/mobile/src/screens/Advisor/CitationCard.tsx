@@ -19,39 +19,62 @@ export function CitationCard({ restaurant, onPress }: CitationCardProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { name, closed, averageRating, lastVisitDate } = restaurant;
-  const rating = averageRating?.toFixed(1);
   // No-break spaces keep the date on one line.
   const visit = lastVisitDate
     ? `last visit ${formatInlineDate(lastVisitDate).replaceAll(' ', '\u00A0')}`
-    : 'no reviews';
-  const status = closed ? 'Closed' : visit;
+    : 'No reviews';
+  const details = joinDetails([averageRating?.toFixed(1), closed ? 'Closed' : visit]);
   return (
-    <PressableArea
-      label={[name, rating && `${rating} stars`, status].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
-      {!isLargeText && <MonogramTile name={name} isSmall isMuted={closed} />}
-      <View style={styles.text}>
-        <AppText preset="bodyStrong">{name}</AppText>
-        <AppText preset="caption" color="textSecondary">
-          {joinDetails([rating && `★\u00A0${rating}`, status])}
-        </AppText>
-      </View>
-      <Icon name="chevronRight" size={12} color="iconMuted" />
-    </PressableArea>
+    <View>
+      <PressableArea
+        label={`${name}, ${details}`}
+        onPress={onPress}
+        style={[styles.card, !isLargeText && styles.indentedCard]}
+      >
+        <View style={styles.text}>
+          <AppText preset="bodyStrong">{name}</AppText>
+          <AppText preset="caption" color="textSecondary">
+            {averageRating !== null && (
+              <AppText preset="caption" color="star">
+                {'★\u00A0'}
+              </AppText>
+            )}
+            {details}
+          </AppText>
+        </View>
+        <Icon name="chevronRight" size={12} color="iconMuted" />
+      </PressableArea>
+      {!isLargeText && (
+        <View style={styles.monogram}>
+          <MonogramTile name={name} isSmall isMuted={closed} />
+        </View>
+      )}
+    </View>
   );
 }
+
+const CARD_PADDING = 10;
+const MONOGRAM_SIZE = 36;
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.xs,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 10,
+    paddingHorizontal: CARD_PADDING,
     borderRadius: radii.field,
     backgroundColor: colors.background,
+  },
+  indentedCard: { paddingLeft: MONOGRAM_SIZE + 2 * CARD_PADDING },
+  // Laid over the card, because its letter is decoration and no part of the button's label.
+  monogram: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: CARD_PADDING,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   text: { flex: 1 },
 }));

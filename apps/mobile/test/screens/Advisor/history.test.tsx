@@ -35,7 +35,7 @@ test('a question and its answer are listed after a relaunch', async () => {
 test.each<[string, string, string | RegExp]>([
   ['the restaurant’s name', 'link', 'Blue Lantern'],
   ['the dish’s name', 'link', 'Dumplings'],
-  ['the restaurant’s card', 'button', /^Blue Lantern, 4\.0 stars.*last visit today$/],
+  ['the restaurant’s card', 'button', /^Blue Lantern, 4\.0.*last visit today$/],
 ])('%s opens Restaurant Detail', async (_, role, name) => {
   await openAnsweredQuestion(device);
 
