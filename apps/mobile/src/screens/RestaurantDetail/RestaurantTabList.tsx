@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { QueryFallback } from '../../components/QueryFallback';
 import { ReviewRow } from '../../components/ReviewRow';
@@ -31,6 +32,7 @@ interface RestaurantTabListProps {
 /** The header, the sticky tab bar and the selected tab, as one virtualized list. */
 export function RestaurantTabList({ restaurant, onNameHiddenChange }: RestaurantTabListProps) {
   const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const isMotionReduced = useReducedMotion();
   const [tab, setTab] = useState<DetailTab>('dishes');
   const [selection, setSelection] = useState<ReviewSelection>({});
   const [openDishKey, setOpenDishKey] = useState<string | null>(null);
@@ -41,11 +43,10 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
 
   function selectTab(nextTab: DetailTab) {
     setTab(nextTab);
-    const list = listRef.current;
-    const tabBarOffset = list?.getLayout(TAB_BAR_INDEX)?.y ?? 0;
-    if (list && list.getAbsoluteLastScrollOffset() > tabBarOffset) {
-      list.scrollToOffset({ offset: tabBarOffset, animated: false });
-    }
+    // Shows the tab from its first row. One point short, the sticky copy of the bar stays unmounted.
+    const offset = (listRef.current?.getLayout(TAB_BAR_INDEX)?.y ?? 1) - 1;
+    const isScrolledPast = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) > offset;
+    listRef.current?.scrollToOffset({ offset, animated: !isScrolledPast && !isMotionReduced });
   }
 
   function showAllReviews() {

@@ -13,7 +13,7 @@ const HEIGHT = 148;
 const AXIS_WIDTH = 20;
 const PLOT_INSET = 10;
 const MAX_EXACT_POINT_COUNT = 16;
-const TREND_RADIUS = 4;
+const TREND_RADIUS = 3;
 
 interface Point {
   x: number;
@@ -38,6 +38,15 @@ function buildCurvePath(points: Point[]): string {
     .join('');
 }
 
+/** The second pass rounds off the steps that the first one leaves. */
+function smoothRatings(ratings: number[]): number[] {
+  return computeMovingAverage(computeMovingAverage(ratings, TREND_RADIUS), TREND_RADIUS);
+}
+
+function buildTrendPath(points: Point[]): string {
+  return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+}
+
 /**
  * The ratings of two or more visits, oldest first, evenly spaced. A long history is drawn as dots
  * under a moving average, because a line through every rating would hide the trend.
@@ -55,9 +64,9 @@ export function RatingChart({ history }: { history: RestaurantStatistics['rating
   const ratings = history.map(({ rating }) => rating);
   const points = buildPoints(ratings);
   const showsTrend = ratings.length > MAX_EXACT_POINT_COUNT;
-  const curvePath = buildCurvePath(
-    showsTrend ? buildPoints(computeMovingAverage(ratings, TREND_RADIUS)) : points,
-  );
+  const curvePath = showsTrend
+    ? buildTrendPath(buildPoints(smoothRatings(ratings)))
+    : buildCurvePath(points);
   const dates = history.map(({ visitDate }) => formatVisitDate(visitDate));
 
   return (
@@ -85,7 +94,12 @@ export function RatingChart({ history }: { history: RestaurantStatistics['rating
         {width > 0 && (
           <>
             <Path d={`${curvePath}V${HEIGHT}H${left}Z`} fill="url(#ratingArea)" />
-            <G stroke={colors.primary} strokeWidth={2.5} strokeLinecap="round">
+            <G
+              stroke={colors.primary}
+              strokeWidth={2.5}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            >
               <Path d={curvePath} fill="none" />
               {points.map(({ x, y }, index) =>
                 showsTrend ? (
