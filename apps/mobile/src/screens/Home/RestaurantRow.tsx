@@ -75,6 +75,8 @@ export const RestaurantRow = memo(function RestaurantRow({
           <>
             <PressableArea
               label={labelParts.filter(Boolean).join(', ')}
+              aria-hidden={isOpen}
+              tabIndex={isOpen ? -1 : 0}
               onPress={isOpen ? undefined : () => actions.openRestaurant(restaurant)}
               onLongPress={isOpen ? undefined : () => onOpenMenu(restaurant)}
               accessibilityActions={menu.map(({ title }) => ({ name: title, label: title }))}
