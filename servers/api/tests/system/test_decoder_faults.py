@@ -38,23 +38,15 @@ def test_small_file_that_decodes_to_hours_is_rejected(built_in_api):
     assert get_error(response) == (413, "audio_too_long")
 
 
-def test_short_recording_overtakes_a_long_one(built_in_api):
-    long_request = start_decoding(built_in_api, 300)
-
-    short_response = post_sample(built_in_api, "/transcribe")
-
-    answered_sockets, _, _ = select.select([long_request.sock], [], [], 0)
-    long_request.close()
-    assert short_response.status_code == 200
-    assert not answered_sockets
-
-
 def test_request_survives_a_killed_worker(built_in_api):
-    connection = start_decoding(built_in_api, 15)
+    processes = built_in_api.list_processes()
+    (worker,) = [process for process in processes if "--multiprocessing-fork" in process.cmdline()]
+    # A suspended worker cannot finish the request before it is killed.
+    worker.suspend()
+    connection = start_request(built_in_api, "/transcribe")
+    post_sample(built_in_api, "/structure")
 
-    for process in built_in_api.list_processes():
-        if "--multiprocessing-fork" in process.cmdline():
-            process.kill()
+    worker.kill()
 
     assert finish_request(connection) == (200, None)
     assert "died" in built_in_api.read_log()
@@ -67,3 +59,14 @@ def test_disconnect_during_an_upload_is_not_an_error(built_in_api):
 
     assert post_sample(built_in_api, "/transcribe").status_code == 200
     assert "exception" not in built_in_api.read_log()[log_offset:].lower()
+
+
+def test_short_recording_overtakes_a_long_one(built_in_api):
+    long_request = start_decoding(built_in_api, 300)
+
+    short_response = post_sample(built_in_api, "/transcribe")
+
+    answered_sockets, _, _ = select.select([long_request.sock], [], [], 0)
+    long_request.close()
+    assert short_response.status_code == 200
+    assert not answered_sockets
