@@ -17,7 +17,7 @@ const INPUT_LABEL = 'Ask about your meals';
 interface QuestionComposerProps {
   suggestedQuestions: string[];
   isDisabled: boolean;
-  /** While an answer is pending, the next question can be typed but not sent. */
+  /** While an answer is pending, the next question can be typed or chosen, but not sent. */
   isBusy: boolean;
   onAsk: (question: string) => void;
 }
@@ -50,8 +50,7 @@ export function QuestionComposer({
             <ChoiceChip
               key={suggestion}
               label={suggestion}
-              isDisabled={isBusy}
-              onPress={() => sendQuestion(suggestion)}
+              onPress={() => (isBusy ? setText(suggestion) : sendQuestion(suggestion))}
             />
           ))}
         </ChipRow>

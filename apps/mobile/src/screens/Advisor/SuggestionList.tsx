@@ -26,8 +26,10 @@ export function SuggestionList({ questions, isDisabled, onAsk }: SuggestionListP
           onPress={() => onAsk(question)}
           style={styles.row}
         >
-          <AppText style={styles.question}>{question}</AppText>
-          <Icon name="arrowUp" size={13} color="aiTitle" />
+          <AppText color="primary" style={styles.question}>
+            {question}
+          </AppText>
+          <Icon name="arrowUp" size={13} color="primary" />
         </PressableArea>
       ))}
     </View>
@@ -43,9 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.aiBorder,
-    backgroundColor: colors.aiFill,
+    backgroundColor: colors.primaryTint,
   },
   question: { flex: 1 },
 }));

@@ -84,6 +84,19 @@ test('a pending question is shown, and the next one cannot be sent yet', async (
   expect(getSendButton()).toBeEnabled();
 });
 
+test('a suggestion chosen while an answer is pending waits in the input', async () => {
+  const replies = holdReplies(device.api, 'advisor');
+  await openAdvisor(device);
+  await sendQuestion();
+  await screen.findByText('Reading your reviews…');
+
+  await pressButton('Where should I eat tonight?');
+  await replies.answerRequest(1, REPLY_BODY);
+
+  expect(await findQuestionInput()).toHaveDisplayValue('Where should I eat tonight?');
+  expect(device.api.countRequests('advisor')).toBe(1);
+});
+
 test.each([
   ['blank', ' \n ', false],
   ['500 characters long', 'a'.repeat(500), true],
