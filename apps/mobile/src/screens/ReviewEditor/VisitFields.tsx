@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
@@ -17,6 +17,8 @@ import type { ReviewControl } from './reviewControl';
 import { VisitDateSheet } from './VisitDateSheet';
 
 const MODE_OPTIONS = MODES.map((value) => ({ value, label: kindLabels[value] }));
+/** At the default font scale. Without a basis, Yoga gives the growing segments the whole line. */
+const MODE_BASIS_WIDTH = 165;
 
 interface VisitFieldsProps {
   control: ReviewControl;
@@ -28,6 +30,7 @@ interface VisitFieldsProps {
 export function VisitFields({ control, restaurant, isModeKnown }: VisitFieldsProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
   const visitDate = useController({ control, name: 'visitDate' });
   const [isModeChosen, setIsModeChosen] = useState(isModeKnown);
@@ -51,11 +54,14 @@ export function VisitFields({ control, restaurant, isModeKnown }: VisitFieldsPro
             setIsModeChosen(true);
             setMode(chosenMode);
           }}
-          style={styles.mode}
+          style={!isLargeText && [styles.mode, { flexBasis: MODE_BASIS_WIDTH * fontScale }]}
         />
         <PressableArea
           label={`${dateLabel}, change the date`}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsSheetOpen(true);
+          }}
           style={styles.dateButton}
         >
           <Icon name="calendar" size={15} color="primary" />

@@ -58,7 +58,12 @@ export function CollapsedDishRow({
                   {caption}
                 </AppText>
               </PressableArea>
-              <VerdictSelector control={control} index={index} hasWords={false} />
+              <VerdictSelector
+                control={control}
+                index={index}
+                hasWords={false}
+                isInline={!isLargeText}
+              />
             </View>
             <FieldError message={(errors?.name ?? errors?.verdict ?? errors?.note)?.message} />
           </View>

@@ -15,9 +15,11 @@ interface VerdictSelectorProps {
   index: number;
   /** Shows each verdict's word beside its icon. */
   hasWords: boolean;
+  /** The options do not grow. Yoga would give a row of growing options its neighbour's width. */
+  isInline?: boolean;
 }
 
-export function VerdictSelector({ control, index, hasWords }: VerdictSelectorProps) {
+export function VerdictSelector({ control, index, hasWords, isInline }: VerdictSelectorProps) {
   const { field } = useController({ control, name: `dishes.${index}.verdict` });
   const dishName = useWatch({ control, name: `dishes.${index}.name` }).trim() || 'this dish';
   const colors = useColors();
@@ -37,7 +39,11 @@ export function VerdictSelector({ control, index, hasWords }: VerdictSelectorPro
               haptics.triggerFeedback('selection');
               field.onChange(option);
             }}
-            style={[styles.option, isSelected && { backgroundColor: colors[fill] }]}
+            style={[
+              styles.option,
+              !isInline && styles.growingOption,
+              isSelected && { backgroundColor: colors[fill] },
+            ]}
           >
             <Icon name={option} size={18} color={isSelected ? text : 'iconMuted'} maxScale={2} />
             {hasWords && (
@@ -55,11 +61,11 @@ export function VerdictSelector({ control, index, hasWords }: VerdictSelectorPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   option: {
-    flexGrow: 1,
     flexDirection: 'row',
     gap: 6,
     alignItems: 'center',
     padding: spacing.sm,
     borderRadius: radii.field,
   },
+  growingOption: { flexGrow: 1 },
 });
