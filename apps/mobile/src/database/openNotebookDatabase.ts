@@ -12,6 +12,8 @@ export async function openNotebookDatabase(connection: DatabaseConnection): Prom
   const database = new Kysely<Tables>({ dialect: createDialect(connection) });
   await sql`PRAGMA foreign_keys = ON`.execute(database);
   await sql`PRAGMA secure_delete = ON`.execute(database);
+  // On Android 12 and earlier SQLite finds no temporary directory, so a large sort or write fails.
+  await sql`PRAGMA temp_store = MEMORY`.execute(database);
   await runMigrations(database);
   return database;
 }

@@ -26,6 +26,13 @@ test('a reopened file holds its reviews', async () => {
   expect(reviewCount).toBe(1);
 });
 
+test('temporary storage is in memory', async () => {
+  const connection = openTestConnection();
+  await openNotebookDatabase(connection);
+
+  expect(await connection.execute('PRAGMA temp_store', [])).toEqual([{ temp_store: 2 }]);
+});
+
 test('a database from a newer release is refused and keeps its rows', async () => {
   const connection = openTestConnection();
   await addReview(await openNotebookDatabase(connection));
