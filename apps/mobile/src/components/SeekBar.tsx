@@ -29,7 +29,8 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps no trait to `role="slider"`, so VoiceOver could not adjust the position.
+      accessibilityRole="adjustable"
       aria-label="Position in the recording"
       aria-valuemin={0}
       aria-valuemax={Math.round(durationMs / 1000)}
@@ -46,6 +47,8 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
       onResponderGrant={(event) => {
         frame.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
         setDragFraction(getTouchFraction(event));
+        // On Android, `true` keeps the enclosing ScrollView from taking over the drag.
+        return true;
       }}
       onResponderMove={(event) => setDragFraction(getTouchFraction(event))}
       onResponderRelease={(event) => {

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { resolveRecordingPath } from '../database/recordingFiles';
 import { useServices } from '../services/ServicesContext';
@@ -47,10 +47,22 @@ export function usePlayback(audioPath: string, knownDurationMs: number) {
     if (positionMs > 0) await player.seekPlayback(positionMs);
   }
 
+  const pausePlayback = useCallback(() => {
+    setStatus('paused');
+    player.pausePlayback().catch(() => resetPlayback('failed'));
+  }, [player, resetPlayback]);
+
+  // In the background Android would play on without controls, and iOS stops without an event.
+  useEffect(() => {
+    if (status !== 'playing') return;
+    return focusManager.subscribe((isFocused) => {
+      if (!isFocused) pausePlayback();
+    });
+  }, [status, pausePlayback]);
+
   function togglePlayback() {
     if (status === 'playing') {
-      setStatus('paused');
-      player.pausePlayback().catch(handleFailure);
+      pausePlayback();
     } else {
       setStatus('playing');
       (activeListener.current ? player.resumePlayback() : startPlayback()).catch(handleFailure);

@@ -21,6 +21,9 @@ import { useOpenFinishedDrafts } from './useOpenFinishedDrafts';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a right swipe anywhere goes back, which would take over a drag on the seek bar.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const theme = useNavigationTheme();
   const isOnboardingDone = useSettings().data?.onboardingDone;
@@ -28,7 +31,7 @@ export function RootNavigator() {
   useOpenFinishedDrafts(navigationRef);
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isOnboardingDone ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PlaybackListener } from '../../src/services/types';
@@ -19,7 +20,7 @@ async function startPlayback(): Promise<PlaybackListener> {
 }
 
 function tapTrack(fraction: number) {
-  const slider = screen.getByRole('slider');
+  const slider = screen.getByRole('adjustable');
   const touch = { nativeEvent: { pageX: 60 + 200 * fraction, locationX: 200 * fraction } };
   fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 200 } } });
   fireEvent(slider, 'responderGrant', touch);
@@ -30,6 +31,8 @@ beforeEach(async () => {
   device = await createTestDevice();
   await addDraft(device, { status: 'failed', errorCode: 'network' });
 });
+
+afterEach(() => act(() => focusManager.setFocused(true)));
 
 it('shows the position while playing, and the duration after the end', async () => {
   await openPlayer();
@@ -61,11 +64,30 @@ it('seeks to the tapped position', async () => {
 
 it('starts from a position chosen before playing', async () => {
   await openPlayer();
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
   tapTrack(0.25);
   await startPlayback();
 
   await waitFor(() => expect(device.services.player.seekPlayback).toHaveBeenCalledWith(3500));
+});
+
+it('seeks by five seconds for a screen reader', async () => {
+  await openPlayer();
+  await startPlayback();
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(device.services.player.seekPlayback).toHaveBeenCalledWith(5000);
+});
+
+it('pauses when the app goes to the background', async () => {
+  await openPlayer();
+  await startPlayback();
+  act(() => focusManager.setFocused(false));
+
+  expect(device.services.player.pausePlayback).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: 'Play recording' })).toBeOnTheScreen();
 });
 
 it('stops when its screen closes', async () => {
