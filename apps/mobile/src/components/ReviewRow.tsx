@@ -52,7 +52,7 @@ export const ReviewRow = memo(function ReviewRow({
           <AppText preset="bodyStrong" style={styles.text}>
             {title}
           </AppText>
-          <StarRow rating={review.rating} />
+          <StarRow rating={review.rating} isDecorative />
         </View>
         <View style={styles.detailLine}>
           <AppText preset="caption" color="textSecondary" style={styles.text}>

@@ -54,7 +54,8 @@ export function SwipeableRow({ actions, resetKey, children }: SwipeableRowProps)
           <Pressable
             key={label}
             role="button"
-            aria-label={label}
+            // Gesture Handler's native button ignores `aria-label`.
+            accessibilityLabel={label}
             disabled={!isOpen}
             onPress={() => {
               row.close();

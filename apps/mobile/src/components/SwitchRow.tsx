@@ -15,7 +15,8 @@ export function SwitchRow({ isOn, onChange, isDisabled = false, ...content }: Sw
     <View style={menuRowStyle}>
       <MenuRowContent {...content} />
       <Switch
-        aria-label={content.title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={content.title}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}

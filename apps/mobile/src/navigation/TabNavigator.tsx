@@ -22,8 +22,14 @@ function buildTabOptions(title: string, icon: IconName) {
     tabBarIcon: ({ focused }: { focused: boolean }) => (
       <Icon name={icon} size={21} color={getColor(focused)} maxScale={1} />
     ),
+    // Android scales a line height past `maxScale`, which would push the label out of the bar.
     tabBarLabel: ({ focused }: { focused: boolean }) => (
-      <AppText preset="tabLabel" color={getColor(focused)} numberOfLines={1}>
+      <AppText
+        preset="tabLabel"
+        color={getColor(focused)}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
         {title}
       </AppText>
     ),

@@ -50,7 +50,7 @@ export function VoiceIllustration({ isCompact }: IllustrationProps) {
       <RaisedCard>
         <View style={styles.titleLine}>
           <AppText preset="rowTitle">Blue Lantern</AppText>
-          <StarRow rating={4} size={15} />
+          <StarRow rating={4} size={15} isDecorative />
         </View>
         <DishBadges dishes={DISHES} />
       </RaisedCard>

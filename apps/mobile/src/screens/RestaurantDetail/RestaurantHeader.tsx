@@ -48,7 +48,7 @@ export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing
           style={isLargeText ? styles.inlineRating : styles.rating}
         >
           <AppText preset="pageTitle">{averageRating.toFixed(1)}</AppText>
-          <StarRow rating={averageRating} size={13} />
+          <StarRow rating={averageRating} size={13} isDecorative />
         </View>
       )}
     </View>

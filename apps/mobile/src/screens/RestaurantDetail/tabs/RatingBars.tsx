@@ -24,7 +24,7 @@ export function RatingBars({ ratingCounts }: Pick<RestaurantStatistics, 'ratingC
             aria-label={`${formatCount(rating, 'star')}: ${formatCount(reviewCount, 'review')}`}
             style={styles.row}
           >
-            <StarRow rating={rating} size={11} />
+            <StarRow rating={rating} size={11} isDecorative />
             <View style={styles.track}>
               <View style={[styles.fill, { width: `${(100 * reviewCount) / maxCount}%` }]} />
             </View>
