@@ -36,9 +36,9 @@ test('typed input is offered again after the app is killed', async ({ page }) =>
   await openApp(page, { notebook: 'sample' });
   await getButton(page, 'Type').click();
   await getTextbox(page, 'Notes').fill('Ask for the corner table');
-  // The card appears after a database read that is queued behind the writes of the input.
   await getButton(page, 'Blue Lantern').click();
-  await expect(getText(page, /^In your notebook/)).toBeVisible();
+  // The dish chips appear after a database read that is queued behind the writes of the input.
+  await expect(getButton(page, /^Add Dumplings/)).toBeVisible();
 
   await openApp(page);
   await getButton(page, 'Finish your review of Blue Lantern').click();

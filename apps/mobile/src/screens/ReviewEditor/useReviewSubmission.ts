@@ -52,16 +52,25 @@ export function useReviewSubmission(
   ]);
 
   useEffect(() => {
-    let lastSnapshot = serializeValues(getValues());
+    let writtenSnapshot = serializeValues(getValues());
+    let isWriting = false;
+
+    // Changes made during a write share the next one, so that Save never waits behind a backlog.
+    async function writeChanges() {
+      isWriting = true;
+      while (!hasEndedRef.current && serializeValues(getValues()) !== writtenSnapshot) {
+        writtenSnapshot = serializeValues(getValues());
+        // The input is still on screen if this write fails, and Save reports the cause.
+        await writeInput().catch(() => {});
+      }
+      isWriting = false;
+    }
+
     return subscribe({
       formState: { values: true },
-      // It also runs when a field mounts or is validated, with the values unchanged.
-      callback({ values }) {
-        const snapshot = serializeValues(values);
-        if (snapshot !== lastSnapshot && !hasEndedRef.current) {
-          lastSnapshot = snapshot;
-          // The input is still on screen if this write fails, and Save reports the cause.
-          writeInput().catch(() => {});
+      callback() {
+        if (!isWriting) {
+          void writeChanges();
         }
       },
     });
