@@ -15,15 +15,16 @@ body {
 }
 
 .phone {
-  padding: 24px 0;
-  border-radius: 44px;
+  overflow: hidden;
+  border: 8px solid #111;
+  border-radius: 28px;
   background: light-dark(#fff, #000);
 }
 
 iframe {
   display: block;
   width: 390px;
-  height: min(780px, 100vh - 80px);
+  height: min(800px, 100vh - 48px);
   border: 0;
 }
 
