@@ -22,8 +22,10 @@ from speech_model.corpus import generate_utterances
 from speech_model.language_model import estimate_model, mix_models
 from speech_model.letter_rules import train_letter_rules
 from speech_model.stock_model import read_stock_model
-from speech_model.word_classes import read_word_classes
+from speech_model.word_classes import read_word_classes, read_word_file
 
+EXCLUDED_WORDS_PATH = Path(__file__).parent / "excluded_words.txt"
+GENERAL_VOCABULARY_SIZE = 20_000
 NOTE_COUNT = 150_000
 UTTERANCE_START = "<s>"
 UTTERANCE_END = "</s>"
@@ -41,9 +43,19 @@ def write_letter_rules() -> None:
     LETTER_RULES_PATH.write_text("".join(lines), encoding="utf-8")
 
 
-def build_language_model(classes: WordClasses) -> tuple[BackoffModel, list[str]]:
-    """Return the model and the word of each ID."""
+def select_frequent_words(model: BackoffModel, words: Sequence[str]) -> list[str]:
+    """Return the general vocabulary, in order of falling frequency."""
+    excluded_words = set(read_word_file(EXCLUDED_WORDS_PATH))
+    ranked_ids = np.argsort(-model.tables[0].probabilities, kind="stable")
+    frequent_words = (words[word_id] for word_id in ranked_ids[:GENERAL_VOCABULARY_SIZE])
+    return [word for word in frequent_words if word not in excluded_words]
+
+
+def build_language_model() -> tuple[BackoffModel, list[str], WordClasses]:
+    """Return the model, the word of each ID and the members of each class."""
     general_model, general_words = read_stock_model()
+    frequent_words = select_frequent_words(general_model, general_words)
+    classes = read_word_classes(frequent_words)
     word_ids = {word: word_id for word_id, word in enumerate(general_words)}
     utterances = (
         [word_ids.setdefault(w, len(word_ids)) for w in (UTTERANCE_START, *words, UTTERANCE_END)]
@@ -54,7 +66,7 @@ def build_language_model(classes: WordClasses) -> tuple[BackoffModel, list[str]]
     # The general model gives the start marker no probability, which would discount its histories.
     general_unigrams = general_model.tables[0].probabilities
     general_unigrams[start_id] = general_unigrams[word_ids[UTTERANCE_END]]
-    model = mix_models(review_model, general_model)
+    model = mix_models(review_model, general_model, [word_ids[word] for word in frequent_words])
 
     # The decoder gives each member the probability of its class token, so divide that here.
     shares = np.ones(len(word_ids))
@@ -64,7 +76,7 @@ def build_language_model(classes: WordClasses) -> tuple[BackoffModel, list[str]]
         )
     for table in model.tables:
         table.probabilities *= shares[table.ngrams[:, -1]]
-    return model, list(word_ids)
+    return model, list(word_ids), classes
 
 
 def write_language_model(model: BackoffModel, words: Sequence[str]) -> None:
@@ -88,8 +100,7 @@ def format_dictionary_lines(words: Sequence[str], classes: WordClasses) -> Itera
 
 def main() -> None:
     write_letter_rules()
-    classes = read_word_classes()
-    model, words = build_language_model(classes)
+    model, words, classes = build_language_model()
     write_language_model(model, words)
     model_words = [words[word_id] for word_id in model.tables[0].ngrams[:, 0]]
     lines = format_dictionary_lines(model_words, classes)

@@ -18,7 +18,6 @@ from speech_model.backoff_model import (
 MAX_OBSERVED_WEIGHT = 0.85
 UNIGRAM_REVIEW_WEIGHT = 0.3
 REVIEW_WEIGHT_RANGE = (0.1, 0.8)
-GENERAL_VOCABULARY_SIZE = 20_000
 MAX_NGRAM_COUNT_PER_ORDER = 250_000
 
 
@@ -65,12 +64,11 @@ def select_ngrams(model: BackoffModel, ngrams: Ngrams, probabilities: Values) ->
     return ngrams[np.argsort(-losses, kind="stable")[:MAX_NGRAM_COUNT_PER_ORDER]]
 
 
-def mix_models(review: BackoffModel, general: BackoffModel) -> BackoffModel:
-    """Return the pruned mixture over the review words and the most frequent general words."""
-    general_unigrams = general.tables[0]
-    frequency_order = np.argsort(-general_unigrams.probabilities, kind="stable")
-    frequent_words = general_unigrams.ngrams[frequency_order[:GENERAL_VOCABULARY_SIZE]]
-    unigrams = merge_ngrams(frequent_words, review.tables[0].ngrams)
+def mix_models(
+    review: BackoffModel, general: BackoffModel, general_ids: Sequence[int]
+) -> BackoffModel:
+    """Return the pruned mixture over the review model's words and `general_ids`."""
+    unigrams = merge_ngrams(np.array(general_ids)[:, None], review.tables[0].ngrams)
 
     def build_mixture(higher_orders: list[Ngrams]) -> BackoffModel:
         model = BackoffModel([NgramTable(unigrams, mix_probabilities(review, general, unigrams))])

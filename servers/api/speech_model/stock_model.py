@@ -40,7 +40,8 @@ def get_parent_rows(first_children: NDArray[np.int64]) -> NDArray[np.int64]:
 
 
 def convert_to_linear(logarithms: np.ndarray) -> Values:
-    return np.power(LOG_BASE, logarithms, dtype=np.float64)
+    values: Values = np.power(LOG_BASE, logarithms, dtype=np.float64)
+    return values
 
 
 def read_stock_model() -> tuple[BackoffModel, list[str]]:

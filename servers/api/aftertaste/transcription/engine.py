@@ -3,6 +3,9 @@
 from collections.abc import Sequence
 from typing import Protocol
 
+# Further requests are refused at once, because they would only wait until their deadline.
+REQUESTS_PER_WORKER = 4
+
 
 class TranscriptionEngine(Protocol):
     async def transcribe_audio(self, audio: bytes, vocabulary: Sequence[str]) -> str:

@@ -1,7 +1,7 @@
 """Turns samples into the mel cepstra that PocketSphinx's acoustic model was trained on.
 
-The decoder can do this itself, but only causally and one segment at a time. Here the noise level
-and the mean are estimated from the whole recording. The constants are those of the model.
+The decoder can do this itself, but it normalizes each segment alone, pauses included, and its
+cepstra cannot be adapted to the speaker. The constants are those of the model.
 """
 
 import numpy as np
@@ -23,21 +23,10 @@ FRAMES_PER_BLOCK = 2000
 # Digital silence lies far outside the training data, so each band gets a floor below its mean.
 FLOOR_RATIO = 1e-6
 MIN_ENERGY = 1e-4
-NOISE_PERCENTILE = 20
-NOISE_SUBTRACTION_FACTOR = 1.5
-MIN_SUPPRESSION_GAIN = 0.1
 
 # One row per 10 ms frame.
 Frames = NDArray[np.float32]
 FrameMask = NDArray[np.bool_]
-
-
-def compute_moving_average(values: np.ndarray, width: int, axis: int = 0) -> Frames:
-    """Average over a centered window of odd `width`, keeping the shape of `values`."""
-    padding = [(width // 2,) * 2 if index == axis else (0, 0) for index in range(values.ndim)]
-    windows = sliding_window_view(np.pad(values, padding, mode="edge"), width, axis=axis)
-    averages: Frames = windows.mean(axis=-1, dtype=np.float32)
-    return averages
 
 
 def build_mel_filters() -> Frames:
@@ -53,10 +42,15 @@ def build_mel_filters() -> Frames:
     return np.column_stack(filters).astype(np.float32)
 
 
+def split_frames(samples: Samples, window_length: int) -> Samples:
+    """Return a view with the `window_length` samples from the start of each frame."""
+    windows = sliding_window_view(np.pad(samples, (0, window_length)), window_length)
+    return windows[:: SAMPLE_RATE // FRAME_RATE]
+
+
 def compute_mel_energies(samples: Samples) -> Frames:
     """Return the energy in each mel band. Works in blocks to bound the memory in use."""
-    signal = np.pad(samples, (1, WINDOW_SAMPLE_COUNT))
-    frames = sliding_window_view(signal, WINDOW_SAMPLE_COUNT + 1)[:: SAMPLE_RATE // FRAME_RATE]
+    frames = split_frames(samples, WINDOW_SAMPLE_COUNT + 1)
     window = np.hamming(WINDOW_SAMPLE_COUNT)
     filters = build_mel_filters()
     energies = []
@@ -65,15 +59,6 @@ def compute_mel_energies(samples: Samples) -> Frames:
         spectra = np.fft.rfft((block[:, 1:] - PRE_EMPHASIS * block[:, :-1]) * window, FFT_SIZE)
         energies.append(np.abs(spectra) ** 2 @ filters)
     return np.concatenate(energies, dtype=np.float32) + np.float32(MIN_ENERGY)
-
-
-def suppress_noise(energies: Frames) -> Frames:
-    """Subtract the spectrum of the quietest frames, as a smoothed gain per band."""
-    smoothed_energies = compute_moving_average(energies, 5)
-    levels = np.log(smoothed_energies).mean(axis=1)
-    noise = smoothed_energies[levels <= np.percentile(levels, NOISE_PERCENTILE)].mean(axis=0)
-    gains = (1 - NOISE_SUBTRACTION_FACTOR * noise / smoothed_energies).clip(MIN_SUPPRESSION_GAIN)
-    return energies * compute_moving_average(gains, 3, axis=1)
 
 
 def compute_cepstra(energies: Frames, is_speech: FrameMask) -> Frames:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator, Mapping
+from itertools import groupby
 from pathlib import Path
 
 # The (left, right) letter counts of each context window, from narrow to wide.
@@ -46,7 +47,8 @@ def guess_english_phones(word: str, letter_rules: Mapping[str, str]) -> str:
     for index in range(len(word)):
         contexts = [context for context in iterate_contexts(word, index) if context in letter_rules]
         phones += letter_rules[contexts[-1]].split() if contexts else []
-    return " ".join(phones)
+    # Each letter of a double consonant can yield the phone.
+    return " ".join(phone for phone, _ in groupby(phones))
 
 
 def guess_loanword_phones(word: str) -> str:

@@ -28,12 +28,12 @@ def format_class_member(class_token: str, text: str, variant_index: int) -> str:
     return f"{class_token}({text.replace(' ', '_')}:{variant_index})"
 
 
-def parse_dictionary_word(dictionary_word: str) -> tuple[str | None, str]:
-    """Return the class token (None for a plain word) and the text of `dictionary_word`."""
+def parse_dictionary_word(dictionary_word: str) -> tuple[str, str]:
+    """Return the class token ("" for a plain word) and the text of `dictionary_word`."""
     token, _, variant = dictionary_word.partition("(")
     if token.startswith(CLASS_PREFIX):
         return token, variant.partition(":")[0].replace("_", " ")
-    return None, token
+    return "", token
 
 
 def read_dictionary(path: Path) -> dict[str, tuple[str, ...]]:

@@ -21,10 +21,10 @@ SIBILANTS = frozenset({"S", "Z", "SH", "ZH", "CH", "JH"})
 VOICELESS_CONSONANTS = frozenset({"P", "T", "K", "F", "TH"})
 VOWEL_LETTERS = frozenset("aeiouy")
 SMALL_NUMBERS = (
-    "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen "
-    "fifteen sixteen seventeen eighteen nineteen"
-).split()
-TENS = "twenty thirty forty fifty sixty seventy eighty ninety".split()
+    "zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven",
+    "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen", "nineteen",
+)  # fmt: skip
+TENS = ("twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety")
 SPOKEN_ABBREVIATIONS = {"mr": "mister", "mrs": "missus", "st": "street", "bbq": "barbecue"}
 
 
@@ -91,4 +91,9 @@ class Pronouncer:
         if VOWEL_LETTERS.isdisjoint(letters):
             return [" ".join(self._stock_words[letter][0] for letter in letters)]
         english_phones = guess_english_phones(letters, self._letter_rules)
-        return [english_phones] if has_entry else [english_phones, guess_loanword_phones(letters)]
+        if has_entry:
+            return [english_phones]
+        # A name key has no apostrophe, so a final "s" may be a possessive.
+        if letters.endswith("s"):
+            return [english_phones, append_s_suffix(guess_loanword_phones(letters[:-1]))]
+        return [english_phones, guess_loanword_phones(letters)]

@@ -1,9 +1,8 @@
 """A PocketSphinx decoder with the review language model and a replaceable vocabulary."""
 
-import math
-import sys
 from collections.abc import Sequence
 from dataclasses import dataclass
+from string import capwords
 
 from pocketsphinx import Decoder, Segment
 
@@ -17,8 +16,9 @@ from aftertaste.transcription.model_files import (
     parse_dictionary_word,
 )
 
-# The flat second pass adds half to the time and gains nothing. `maxhmmpf` bounds the cost of noise.
-SEARCH_OPTIONS = {"fwdflat": False, "maxhmmpf": 3000}
+# The flat second pass adds half to the time for little gain, and wider beams double it for none.
+# `maxhmmpf` and `maxwpf` bound the cost of noisy audio.
+SEARCH_OPTIONS = {"fwdflat": False, "maxhmmpf": 2000, "maxwpf": 15, "topn": 6}
 FILLER_PREFIXES = ("<", "[")
 
 
@@ -35,8 +35,6 @@ class RecognizedWord:
     text: str
     start_frame: int
     end_frame: int
-    # The natural logarithm of the acoustic likelihood, relative to the best state of each frame.
-    acoustic_score: float
 
 
 class Recognizer:
@@ -84,11 +82,10 @@ class Recognizer:
         class_token, text = parse_dictionary_word(segment.word)
         if class_token == KNOWN_NAME_CLASS and text:
             text = self._vocabulary[int(text)].text
-        elif class_token and class_token.startswith(PROPER_NAME_PREFIX):
-            text = " ".join(word.capitalize() for word in text.split())
+        elif class_token.startswith(PROPER_NAME_PREFIX):
+            text = capwords(text)
         return RecognizedWord(
             text=text,
             start_frame=frame_offset + segment.start_frame,
             end_frame=frame_offset + segment.end_frame + 1,
-            acoustic_score=math.log(max(segment.ascore, sys.float_info.min)),
         )

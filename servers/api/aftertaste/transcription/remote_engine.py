@@ -9,8 +9,9 @@ from itertools import accumulate
 import httpx
 from pydantic import ValidationError
 
+from aftertaste.capacity import Capacity
 from aftertaste.errors import ApiError, ErrorCode
-from aftertaste.transcription.admission import REQUESTS_PER_WORKER, AdmissionLimit
+from aftertaste.transcription.engine import REQUESTS_PER_WORKER
 from aftertaste.transcription.schemas import TranscribeResponse
 from aftertaste.transcription.worker_jobs import convert_speech_to_wav
 from aftertaste.transcription.worker_pool import WorkerPool
@@ -41,10 +42,10 @@ class RemoteTranscriptionEngine:
         self._pool = pool
         self._client = client
         self._model_field = {"model": model} if model else {}
-        self._request_limit = AdmissionLimit(REQUESTS_PER_WORKER * pool.size)
+        self._request_capacity = Capacity(REQUESTS_PER_WORKER * pool.size, "recordings")
 
     async def transcribe_audio(self, audio: bytes, vocabulary: Sequence[str]) -> str:
-        with self._request_limit.reserve_slot():
+        with self._request_capacity.reserve():
             wav = await self._pool.run_job(partial(convert_speech_to_wav, audio))
             return clean_text(await self._request_text(wav, vocabulary)) if wav else ""
 

@@ -2,11 +2,12 @@
 
 import asyncio
 from collections.abc import Sequence
-from contextlib import nullcontext
+from contextlib import AbstractContextManager
 from functools import partial
 from itertools import accumulate
 
-from aftertaste.transcription.admission import REQUESTS_PER_WORKER, AdmissionLimit
+from aftertaste.capacity import Capacity
+from aftertaste.transcription.engine import REQUESTS_PER_WORKER
 from aftertaste.transcription.features import FRAME_RATE, Frames
 from aftertaste.transcription.recognizer import RecognizedWord, VocabularyEntry
 from aftertaste.transcription.transcript import format_transcript
@@ -17,27 +18,38 @@ from aftertaste.transcription.worker_jobs import (
 )
 from aftertaste.transcription.worker_pool import WorkerPool
 
-LONG_RECORDING_FRAMES = 60 * FRAME_RATE
-# With less, long recordings that share the workers would all miss the deadline.
+# Recordings share the workers evenly, so admitting too much speech makes all of them miss the
+# deadline. Long and short recordings are limited separately, and neither kind blocks the other.
+MAX_SHORT_RECORDING_SECONDS = 60
+SHORT_RECORDING_SECONDS_PER_WORKER = 75
 WORKERS_PER_LONG_RECORDING = 2
 
 
 class SphinxTranscriptionEngine:
     def __init__(self, pool: WorkerPool) -> None:
         self._pool = pool
-        self._request_limit = AdmissionLimit(REQUESTS_PER_WORKER * pool.size)
-        self._long_recording_limit = AdmissionLimit(max(1, pool.size // WORKERS_PER_LONG_RECORDING))
+        self._request_capacity = Capacity(REQUESTS_PER_WORKER * pool.size, "recordings")
+        self._short_recording_capacity = Capacity(
+            SHORT_RECORDING_SECONDS_PER_WORKER * pool.size, "seconds of speech"
+        )
+        self._long_recording_capacity = Capacity(
+            max(1, pool.size // WORKERS_PER_LONG_RECORDING), "long recordings"
+        )
 
     async def transcribe_audio(self, audio: bytes, vocabulary: Sequence[str]) -> str:
-        with self._request_limit.reserve_slot():
+        with self._request_capacity.reserve():
             segments = await self._pool.run_job(partial(extract_segments, audio))
             if not segments:
                 return ""
-            is_long = sum(map(len, segments)) > LONG_RECORDING_FRAMES
-            with self._long_recording_limit.reserve_slot() if is_long else nullcontext():
+            with self._reserve_speech(sum(map(len, segments)) // FRAME_RATE):
                 entries = await self._pool.run_job(partial(pronounce_vocabulary, vocabulary))
                 words = await self._recognize_segments(segments, entries)
         return format_transcript(words, vocabulary)
+
+    def _reserve_speech(self, duration_seconds: int) -> AbstractContextManager[None]:
+        if duration_seconds > MAX_SHORT_RECORDING_SECONDS:
+            return self._long_recording_capacity.reserve()
+        return self._short_recording_capacity.reserve(duration_seconds)
 
     async def _recognize_segments(
         self, segments: Sequence[Frames], entries: Sequence[VocabularyEntry]

@@ -6,17 +6,20 @@ from dataclasses import replace
 from aftertaste.name_key import build_name_key
 from aftertaste.transcription.recognizer import RecognizedWord
 
-COMMA_PAUSE_FRAMES = 12
+COMMA_PAUSE_FRAMES = 6
 SENTENCE_PAUSE_FRAMES = 45
 MAX_NAME_WORD_COUNT = 6
 # A pause after one of these words is a hesitation, not the end of a clause.
-CONTINUATION_WORDS = frozenset(
-    """a an the my our their your and but or because at from to of with for was were is are had i
-    we they very really pretty quite bit wasn't weren't didn't don't skip""".split()
-)
-CAPITALIZED_WORDS = frozenset(
-    "i i'd i'll i'm i've monday tuesday wednesday thursday friday saturday sunday".split()
-)
+CONTINUATION_WORDS = frozenset({
+    "a", "an", "the", "my", "our", "their", "your", "and", "but", "or", "because", "at", "from",
+    "to", "of", "with", "was", "were", "is", "are", "had", "i", "we", "they", "very", "really",
+    "pretty", "quite", "wasn't", "weren't", "didn't", "don't", "skip",
+})  # fmt: skip
+CAPITALIZED_WORDS = frozenset({
+    "i", "i'd", "i'll", "i'm", "i've",
+    "monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday",
+})  # fmt: skip
+HESITATIONS = frozenset({"um", "uh", "er", "ah", "mm"})
 NUMBER_HOMOPHONES = {"won": "one", "to": "two", "too": "two", "for": "four"}
 
 
@@ -43,7 +46,8 @@ def choose_punctuation(text: str, pause_frames: int) -> str:
 
 
 def format_transcript(recognized_words: Sequence[RecognizedWord], names: Sequence[str]) -> str:
-    words = respell_names(recognized_words, names)
+    spoken_words = [word for word in recognized_words if word.text not in HESITATIONS]
+    words = respell_names(spoken_words, names)
     parts = []
     punctuation = "."
     for word, next_word in zip(words, [*words[1:], None], strict=False):

@@ -6,12 +6,7 @@ from functools import cache
 
 from aftertaste.transcription.adaptation import SpeakerAdapter
 from aftertaste.transcription.audio import decode_audio, encode_wav
-from aftertaste.transcription.features import (
-    Frames,
-    compute_cepstra,
-    compute_mel_energies,
-    suppress_noise,
-)
+from aftertaste.transcription.features import Frames, compute_cepstra, compute_mel_energies
 from aftertaste.transcription.pronunciation import Pronouncer
 from aftertaste.transcription.recognizer import RecognizedWord, Recognizer, VocabularyEntry
 from aftertaste.transcription.segmentation import compute_levels, detect_speech, split_segments
@@ -34,12 +29,13 @@ def load_models() -> None:
 
 def extract_segments(audio: bytes) -> list[Frames]:
     """Return the cepstra of each segment of speech in the MP4 file `audio`."""
-    energies = compute_mel_energies(decode_audio(audio))
+    samples = decode_audio(audio)
+    energies = compute_mel_energies(samples)
     levels = compute_levels(energies)
-    is_speech = detect_speech(levels)
+    is_speech = detect_speech(samples, levels)
     if not is_speech.any():
         return []
-    cepstra = compute_cepstra(suppress_noise(energies), is_speech)
+    cepstra = compute_cepstra(energies, is_speech)
     return split_segments(get_adapter().adapt_cepstra(cepstra, is_speech), levels, is_speech)
 
 
@@ -69,5 +65,5 @@ def clear_vocabulary() -> None:
 def convert_speech_to_wav(audio: bytes) -> bytes | None:
     """Return the MP4 file `audio` as 16 kHz WAV, or None when it holds no speech."""
     samples = decode_audio(audio)
-    has_speech = detect_speech(compute_levels(compute_mel_energies(samples))).any()
+    has_speech = detect_speech(samples, compute_levels(compute_mel_energies(samples))).any()
     return encode_wav(samples) if has_speech else None

@@ -1,0 +1,1 @@
+"""Times POST /transcribe beside stock PocketSphinx."""
