@@ -1,11 +1,16 @@
 import '@shopify/flash-list/jestSetup';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 // Generous, so that a loaded machine does not fail a test.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The library's own cleanup yields to the event loop before it unmounts. Pending timers of
+// FlashList and the tab bar would then update state outside `act`.
+afterEach(cleanupAsync);
 
 // Query results arrive between a test's steps, and React expects each update inside `act`.
 notifyManager.setNotifyFunction((notify) => act(notify));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { cannedResponses } from '../../dev/aiStandIn/cannedResponses';
 import { updateSettings } from '../../src/database/settings';
@@ -6,9 +6,9 @@ import type { FakeApiServer } from '../fakes/FakeApiServer';
 import { sendQuestion } from '../screens/Advisor/advisorActions';
 import { saveAndLeave } from '../screens/ReviewEditor/editorActions';
 import { recordVoiceNote } from '../support/captureSteps';
-import { pressButton } from '../support/notebookActions';
 import { createTestDevice, renderApp } from '../support/renderApp';
 import { addReview, buildDish } from '../support/reviewBuilders';
+import { openTab, pressButton } from '../support/userActions';
 
 const UUID_PATTERN = /[0-9a-f]{8}-?([0-9a-f]{4}-?){3}[0-9a-f]{12}/i;
 
@@ -23,7 +23,7 @@ async function runSession(syncEnabled: boolean) {
   await saveAndLeave();
   await screen.findByText(cannedResponses.summary.summary);
   await pressButton('Restaurants');
-  fireEvent.press(screen.getByText('Advisor'));
+  await openTab('Advisor');
   await sendQuestion();
   await screen.findByText(cannedResponses.advisor.answer);
   return device;

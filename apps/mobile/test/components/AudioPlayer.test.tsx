@@ -2,9 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PlaybackListener } from '../../src/services/types';
-import { pressButton } from '../support/captureSteps';
 import { addDraft } from '../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 let device: TestDevice;
 

@@ -10,12 +10,6 @@ import type { Services } from '../../src/services/types';
 /** The providers that the data hooks need, with an empty query cache. */
 export function createHookWrapper(database: Database, services: Services) {
   const queryClient = createQueryClient();
-  // A finite gcTime leaves timers that keep Jest from exiting.
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
   return function HookWrapper({ children }: PropsWithChildren) {
     return (
       <ServicesContext value={services}>

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../support/notebookActions';
-import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
+import { createTestDevice, type TestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
+import { launchOnTab, pressButton } from '../../support/userActions';
 
 export const QUESTION = 'Where now?';
 export const ANSWER = 'Go to Blue Lantern for the Dumplings.';
@@ -20,13 +20,12 @@ export function findQuestionInput() {
   return screen.findByLabelText('Ask about your meals');
 }
 
-export async function openAdvisor(device: TestDevice): Promise<void> {
-  await renderApp(device);
-  fireEvent.press(screen.getByText('Advisor'));
+export function openAdvisor(device: TestDevice): Promise<void> {
+  return launchOnTab(device, 'Advisor');
 }
 
 export async function typeQuestion(question: string): Promise<void> {
-  fireEvent.changeText(await findQuestionInput(), question);
+  await fireEventAsync.changeText(await findQuestionInput(), question);
 }
 
 export async function sendQuestion(question = QUESTION): Promise<void> {

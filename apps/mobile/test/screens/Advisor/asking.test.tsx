@@ -4,8 +4,8 @@ import { loadGeneratedNotebook } from '../../../dev/sampleData/loadGeneratedNote
 import { getToday } from '../../../src/domain/dates';
 import type { FakeReply } from '../../fakes/FakeApiServer';
 import { flushPendingWork, holdReplies } from '../../support/heldReplies';
-import { pressButton } from '../../support/notebookActions';
 import { createTestDevice, type TestDevice } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 import {
   ANSWER,
   createAdvisorDevice,

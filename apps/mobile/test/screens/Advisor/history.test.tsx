@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listAdvisorMessages } from '../../../src/database/advisor';
 import { flushPendingWork, holdReplies } from '../../support/heldReplies';
-import { chooseRestaurantAction, pressButton, pressControl } from '../../support/notebookActions';
+import { chooseRestaurantAction } from '../../support/notebookActions';
 import type { TestDevice } from '../../support/renderApp';
+import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
 import {
   ANSWER,
   createAdvisorDevice,
@@ -105,9 +106,9 @@ describe('an answer is not stored if it returns after', () => {
   });
 
   test('Delete all data', async () => {
-    fireEvent.press(screen.getByText('Settings'));
+    await openTab('Settings');
     await pressButton(/^Delete all data/);
-    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+    await typeText('Type DELETE to confirm', 'DELETE');
     await pressButton(/^Delete from/);
     await screen.findByText('Your data is deleted');
 

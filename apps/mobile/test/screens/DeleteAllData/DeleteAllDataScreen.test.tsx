@@ -3,17 +3,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { countReviews } from '../../../src/database/reviewQueries';
 import { updateSettings } from '../../../src/database/settings';
 import { updateSyncState } from '../../../src/sync/syncState';
-import { createTestDevice, renderApp } from '../../support/renderApp';
+import { createTestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
+import { launchOnTab, pressButton } from '../../support/userActions';
 
 async function openDeleteAllData(syncEnabled: boolean, deleteAllAt: string | null = null) {
   const device = await createTestDevice();
   await updateSettings(device.database, { syncEnabled });
   await updateSyncState(device.database, { deleteAllAt });
   await addReview(device.database);
-  await renderApp(device);
-  fireEvent.press(screen.getByText('Settings'));
-  fireEvent.press(await screen.findByRole('button', { name: /^Delete all data/ }));
+  await launchOnTab(device, 'Settings');
+  await pressButton(/^Delete all data/);
   await screen.findByLabelText('Type DELETE to confirm');
   return device;
 }
@@ -79,7 +79,7 @@ test('Settings says that the cloud is still to be emptied when it is unreachable
   typeConfirmation('DELETE');
   fireEvent.press(getDeleteButton());
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 
   expect(await screen.findByText(/will be deleted from Google Drive/)).toBeOnTheScreen();
 });

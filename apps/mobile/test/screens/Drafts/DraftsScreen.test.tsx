@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDraft } from '../../../src/database/drafts';
-import { pressButton, startRecording } from '../../support/captureSteps';
+import { startRecording } from '../../support/captureSteps';
 import { addDraft, DRAFT_ID, listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
+import { pressButton, typeText } from '../../support/userActions';
 
 let device: TestDevice;
 
@@ -45,7 +46,7 @@ describe('a draft that finishes in the background', () => {
   it('does not replace a review that is being typed for it', async () => {
     await pressButton('1 voice note waiting for a connection');
     await pressButton('Type manually');
-    fireEvent.changeText(await screen.findByLabelText('What worked'), 'The broth');
+    await typeText('What worked', 'The broth');
     await reconnectAndFinishDraft();
 
     expect(screen.getByLabelText('What worked')).toHaveDisplayValue('The broth');
@@ -109,7 +110,7 @@ describe('a request in flight', () => {
 
   it('is cancelled by Delete all data', async () => {
     await pressButton(/^Delete all data/);
-    fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), 'DELETE');
+    await typeText('Type DELETE to confirm', 'DELETE');
     await pressButton('Delete from this phone');
 
     await expectRequestCancelled();

@@ -5,14 +5,10 @@ import { setRestaurantClosed } from '../../../src/database/restaurantWrites';
 import { countReviews } from '../../../src/database/reviewQueries';
 import { getSettings } from '../../../src/database/settings';
 import { getDateDaysAgo } from '../../../src/domain/dates';
-import {
-  findRestaurantRow,
-  getRowTitles,
-  pressButton,
-  pressControl,
-} from '../../support/notebookActions';
+import { findRestaurantRow, getRowTitles } from '../../support/notebookActions';
 import { createTestDevice, renderApp } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
+import { pressButton, pressControl } from '../../support/userActions';
 
 const RATED_ROW_LABEL = /, \d\.\d, /;
 

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { BackHandler, Dimensions, ScrollView } from 'react-native';
 
 import { getSettings, updateSettings } from '../../../src/database/settings';
-import { pressButton } from '../../support/notebookActions';
 import { createTestDevice, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const HOME_EMPTY_STATE = 'No restaurants yet — record your first meal.';
 const PAGE_WIDTH = Dimensions.get('window').width;

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ReviewValues } from '../../../src/domain/validation';
-import { getRowTitles, pressButton, pressControl } from '../../support/notebookActions';
+import { getRowTitles } from '../../support/notebookActions';
 import { createTestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
-import { launchOnTab } from '../../support/tabActions';
+import { launchOnTab, pressButton, pressControl } from '../../support/userActions';
 
 const MAYA_REVIEW = {
   forWhom: 'Maya',

@@ -3,9 +3,10 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { cannedResponses } from '../../../dev/aiStandIn/cannedResponses';
 import { listDrafts } from '../../../src/database/drafts';
 import { listReviews } from '../../../src/database/reviewQueries';
-import { pressButton, recordVoiceNote } from '../../support/captureSteps';
+import { recordVoiceNote } from '../../support/captureSteps';
 import { buildRefusal, listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
 
 const PENDING_MESSAGE = 'Saved; will process when online.';
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRestaurant, saveRestaurant } from '../../../src/database/restaurantWrites';
 import { getDateDaysAgo } from '../../../src/domain/dates';
@@ -6,12 +6,11 @@ import {
   chooseRestaurantAction,
   getRowTitles,
   openRestaurant,
-  pressButton,
-  pressControl,
 } from '../../support/notebookActions';
 import { pairSecondPhone } from '../../support/remoteChanges';
 import { createTestDevice, renderApp } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
+import { pressButton, pressControl, typeText } from '../../support/userActions';
 
 /** Opens Blue Lantern with five stars from Maya yesterday and two stars from Tom today. */
 async function openReviewedRestaurant() {
@@ -48,7 +47,7 @@ function waitForReviews(expectedDates: string[]) {
 async function typeDishName(dishName: string, newName: string) {
   await pressButton(new RegExp(`^${dishName}, `));
   await pressButton('Rename dish');
-  fireEvent.changeText(await screen.findByLabelText('Dish name'), newName);
+  await typeText('Dish name', newName);
 }
 
 test('the header shows the average and the review count', async () => {

@@ -5,10 +5,11 @@ import { deleteRestaurant } from '../../../src/database/restaurantWrites';
 import { deleteReview, saveReview } from '../../../src/database/reviewWrites';
 import { getSummarySnapshot, saveSummary } from '../../../src/database/summaries';
 import { flushPendingWork, holdReplies } from '../../support/heldReplies';
-import { openRestaurant, pressButton } from '../../support/notebookActions';
+import { openRestaurant } from '../../support/notebookActions';
 import { pairSecondPhone } from '../../support/remoteChanges';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview, buildReviewValues } from '../../support/reviewBuilders';
+import { pressButton } from '../../support/userActions';
 
 const OLD_SUMMARY = 'The old summary.';
 const NEW_SUMMARY = 'The new summary.';

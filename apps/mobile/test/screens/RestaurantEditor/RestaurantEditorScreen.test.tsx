@@ -1,14 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { countRestaurants } from '../../../src/database/restaurantQueries';
-import {
-  chooseRestaurantAction,
-  openRestaurant,
-  pressButton,
-  pressControl,
-} from '../../support/notebookActions';
+import { chooseRestaurantAction, openRestaurant } from '../../support/notebookActions';
 import { createTestDevice, renderApp } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
+import { pressButton, pressControl, typeText } from '../../support/userActions';
 
 async function launchWithTwoSpellings() {
   const device = await createTestDevice();
@@ -16,10 +12,6 @@ async function launchWithTwoSpellings() {
   await addReview(device.database, { restaurantName: 'Blue Lanturn', rating: 2 });
   await renderApp(device);
   return device;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function addRestaurant(name: string) {

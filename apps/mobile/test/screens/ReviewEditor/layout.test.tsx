@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions, Keyboard, StyleSheet, type ViewStyle } from 'react-native';
 
 import { createTestDevice } from '../../support/renderApp';
-import { openBlankEditor, openFinishedDraft, pressButton } from './editorActions';
+import { pressButton } from '../../support/userActions';
+import { openBlankEditor, openFinishedDraft } from './editorActions';
 
 function getStyle({ props }: ReturnType<typeof screen.getByLabelText>): ViewStyle {
   return StyleSheet.flatten(props.style as ViewStyle);

@@ -4,14 +4,13 @@ import { BackHandler } from 'react-native';
 import { listDrafts } from '../../../src/database/drafts';
 import { listUnsavedInputs } from '../../../src/database/unsavedInput';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
+import { pressButton, typeText } from '../../support/userActions';
 import {
   DRAFT_AUDIO_PATH,
   openBlankEditor,
   openFinishedDraft,
   openValidEditor,
-  pressButton,
   saveAndLeave,
-  typeText,
 } from './editorActions';
 
 let device: TestDevice;

@@ -5,7 +5,8 @@ import * as appTextInput from '../../../src/components/AppTextInput';
 import { listUnsavedInputs } from '../../../src/database/unsavedInput';
 import { createTestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
-import { openValidEditor, pressButton, typeText } from './editorActions';
+import { pressButton, typeText } from '../../support/userActions';
+import { openValidEditor } from './editorActions';
 
 // Every part of the Editor renders text or an input, so these two spies see each part that renders.
 const renderText = jest.spyOn(appText, 'AppText');

@@ -1,14 +1,18 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
 import type { ReviewValues } from '../../../src/domain/validation';
 import { lightColors } from '../../../src/theme';
-import { chooseRestaurantAction, getRowTitles, pressButton } from '../../support/notebookActions';
+import { chooseRestaurantAction, getRowTitles } from '../../support/notebookActions';
 import { createTestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
-import { launchOnTab, typeSearchText } from '../../support/tabActions';
+import { launchOnTab, pressButton } from '../../support/userActions';
 
 const SIAM_CORNER = { restaurantName: 'Siam Corner', dishes: [buildDish('Pad Thai')] };
+
+function typeSearchText(text: string): void {
+  fireEvent.changeText(screen.getByLabelText('Search your notebook'), text);
+}
 
 async function openSearch(...reviews: Partial<ReviewValues>[]) {
   const device = await createTestDevice();

@@ -5,10 +5,9 @@ import { version } from '../../../package.json';
 import { getSettings } from '../../../src/database/settings';
 import { getToday } from '../../../src/domain/dates';
 import { darkColors } from '../../../src/theme';
-import { pressButton, pressControl } from '../../support/notebookActions';
 import { createTestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
-import { launchOnTab } from '../../support/tabActions';
+import { launchOnTab, pressButton, pressControl } from '../../support/userActions';
 
 const EXPORT_LABEL = /^Export CSV, 1 review/;
 

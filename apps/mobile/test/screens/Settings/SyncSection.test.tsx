@@ -5,6 +5,7 @@ import type { CloudStatus } from '../../../src/sync/SyncStore';
 import { FakeSyncStore } from '../../fakes/FakeSyncStore';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
+import { launchOnTab } from '../../support/userActions';
 import { getCloudText, SyncDevice } from '../../sync/support/SyncDevice';
 
 async function createDeviceWithSyncOn() {
@@ -14,8 +15,7 @@ async function createDeviceWithSyncOn() {
 }
 
 async function openSettings(device: TestDevice) {
-  await renderApp(device);
-  fireEvent.press(screen.getByText('Settings'));
+  await launchOnTab(device, 'Settings');
   await screen.findByRole('heading', { name: 'Sync' });
 }
 
