@@ -4,7 +4,7 @@ export interface StoredFile {
   content: string;
 }
 
-export interface UploadSession {
+interface UploadSession {
   fileId: string;
   name: string;
   fields: string | undefined;

@@ -11,7 +11,6 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
-import { faCircleHalfStroke } from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
@@ -20,7 +19,6 @@ import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faMicrophone } from '@fortawesome/free-solid-svg-icons/faMicrophone';
@@ -47,7 +45,6 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 export const icons = {
   add: faPlus,
   ai: faWandMagicSparkles,
-  appearance: faCircleHalfStroke,
   arrowDown: faArrowDown,
   arrowUp: faArrowUp,
   back: faChevronLeft,
@@ -71,7 +68,6 @@ export const icons = {
   info: faCircleInfo,
   keyboard: faKeyboard,
   liked: faThumbsUp,
-  location: faLocationDot,
   lock: faLock,
   microphone: faMicrophone,
   microphoneOff: faMicrophoneSlash,

@@ -12,7 +12,7 @@ import type {
 } from '../domain/types';
 
 export type SqlBoolean = 0 | 1;
-export type JsonText = string;
+type JsonText = string;
 
 /** The columns by which sync orders two states of a record. */
 export interface RecordVersion {
@@ -39,12 +39,12 @@ export interface RestaurantTable extends RecordVersion {
   deleted: Generated<SqlBoolean>;
 }
 
-export interface ReviewTable extends Omit<Review, 'dishes' | 'restaurantName'>, RecordVersion {
+interface ReviewTable extends Omit<Review, 'dishes' | 'restaurantName'>, RecordVersion {
   deleted: Generated<SqlBoolean>;
 }
 
 /** Dish entries share the version of their review and are replaced with it. */
-export interface DishEntryTable extends Omit<DishEntry, 'id'> {
+interface DishEntryTable extends Omit<DishEntry, 'id'> {
   id: Generated<string>;
   reviewId: string;
   position: number;
@@ -100,7 +100,7 @@ export interface SyncStateTable {
 }
 
 /** A deleted record that has no row in `restaurant` or `review`. */
-export interface SyncMarkerTable extends RecordVersion {
+interface SyncMarkerTable extends RecordVersion {
   type: 'restaurant' | 'review';
   id: string;
 }

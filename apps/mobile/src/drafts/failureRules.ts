@@ -1,7 +1,7 @@
 import type { ApiFailure } from '../api/ApiError';
 import type { Draft } from '../domain/types';
 
-export const MAX_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 3;
 const INITIAL_BACKOFF_MS = 5000;
 const BACKOFF_FACTOR = 4;
 const MAX_RETRY_AFTER_SECONDS = 300;

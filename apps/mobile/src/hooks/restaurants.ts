@@ -19,11 +19,7 @@ import type { HomeView } from '../domain/types';
 import { useServices } from '../services/ServicesContext';
 import { NOTEBOOK_KEY, useNotebookList, useNotebookMutation, useNotebookQuery } from './notebook';
 
-export type {
-  RestaurantCounts,
-  RestaurantDetail,
-  RestaurantMatches,
-} from '../database/restaurantQueries';
+export type { RestaurantCounts, RestaurantMatches } from '../database/restaurantQueries';
 export type { RestaurantStatistics } from '../database/statistics';
 
 const RECENT_VIEW: HomeView = { homeFilter: 'all', homeSort: 'recent', hideClosed: true };

@@ -1,7 +1,7 @@
 import { searchNotebook } from '../database/search/searchNotebook';
 import { useNotebookQuery } from './notebook';
 
-export type { NoteResult, SearchGroup, SearchResults } from '../database/search/searchNotebook';
+export type { SearchResults } from '../database/search/searchNotebook';
 
 const DEFAULT_GROUP_LIMIT = 10;
 

@@ -4,8 +4,6 @@ import { useMemo } from 'react';
 import { deleteUnsavedInput, listUnsavedInputs, writeUnsavedInput } from '../database/unsavedInput';
 import { useDatabase } from './DatabaseContext';
 
-export type { UnsavedInput } from '../database/unsavedInput';
-
 const UNSAVED_INPUTS_KEY = ['unsavedInputs'] as const;
 
 export function invalidateUnsavedInputs(queryClient: QueryClient): Promise<void> {

@@ -11,8 +11,8 @@ export function createAppStore() {
   });
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
-export type AppState = ReturnType<AppStore['getState']>;
+type AppStore = ReturnType<typeof createAppStore>;
+type RootState = ReturnType<AppStore['getState']>;
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
-export const useAppSelector = useSelector.withTypes<AppState>();
+export const useAppSelector = useSelector.withTypes<RootState>();

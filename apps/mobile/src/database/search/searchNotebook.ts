@@ -14,16 +14,16 @@ import { mapDishSummaryRow, mapListingRow, type DishSummaryRow } from '../rowMap
 import type { Database, RestaurantListingTable, SqlBoolean } from '../schema';
 import type { SearchIndex } from './searchIndexes';
 
-export interface SearchGroup<Item> {
+interface SearchGroup<Item> {
   /** The number of matches, which can exceed the number of `items`. */
   totalCount: number;
   /** `title` is the item's name, or an excerpt of the note. */
   items: (Item & { title: HighlightedText })[];
 }
 
-export type NoteField = 'notes' | 'worked' | 'skip' | 'dishNote';
+type NoteField = 'notes' | 'worked' | 'skip' | 'dishNote';
 
-export interface NoteResult {
+interface NoteResult {
   /** The field that the excerpt is from. */
   field: NoteField;
   reviewId: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { forEachBatch } from '../forEachBatch';
 import { syncRecordSchema, type SyncRecord } from '../records';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const VALIDATION_BATCH_SIZE = 250;
 

@@ -6,7 +6,7 @@ import type { RecordType, SyncRecord } from '../records';
 type Version = Pick<SyncRecord, 'updatedAt' | 'deleted' | 'repairCount' | 'writerId'>;
 
 /** A total order, so that every device picks the same winner. */
-export function isNewerVersion(candidate: Version, current: Version | undefined): boolean {
+function isNewerVersion(candidate: Version, current: Version | undefined): boolean {
   if (!current) return true;
   if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
   if (candidate.deleted !== current.deleted) return candidate.deleted;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const deviceIndex = fc.nat(DEVICE_COUNT - 1);
 /** Selects one of the device's reviews or restaurants, modulo their count. */
