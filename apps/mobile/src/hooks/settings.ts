@@ -11,18 +11,28 @@ export function useSettings() {
   return useQuery({ queryKey: SETTINGS_KEY, queryFn: () => getSettings(database) });
 }
 
-/** Shows the change at once, and restores the stored values if the write fails. */
-export function useUpdateSettings() {
-  const database = useDatabase();
+/** Shows the result of `buildChanges` at once, and restores the stored values if `write` fails. */
+export function useSettingsMutation<Variables>(
+  write: (variables: Variables) => Promise<void>,
+  buildChanges: (variables: Variables) => Partial<Settings>,
+) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (changes: Partial<Settings>) => updateSettings(database, changes),
-    onMutate: (changes) => {
+    mutationFn: (variables: Variables) => write(variables),
+    onMutate: (variables) => {
       queryClient.setQueryData<Settings>(
         SETTINGS_KEY,
-        (settings) => settings && { ...settings, ...changes },
+        (settings) => settings && { ...settings, ...buildChanges(variables) },
       );
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: SETTINGS_KEY }),
   });
+}
+
+export function useUpdateSettings() {
+  const database = useDatabase();
+  return useSettingsMutation(
+    (changes: Partial<Settings>) => updateSettings(database, changes),
+    (changes) => changes,
+  );
 }

@@ -1,13 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Settings } from '../domain/types';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/store';
 import { getSyncState } from '../sync/syncState';
 import type { SyncStatus } from '../sync/SyncStatus';
 import type { CloudProvider } from '../sync/SyncStore';
 import { useDatabase } from './DatabaseContext';
-import { SETTINGS_KEY, useSettings } from './settings';
+import { useSettings, useSettingsMutation } from './settings';
 import { SYNC_STATE_KEY, useSyncScheduler } from './SyncProvider';
 
 export function useCloudProvider(): CloudProvider {
@@ -25,17 +24,10 @@ export function useSyncStatus(): SyncStatus {
 /** `mutate(true)` shows the cloud's sign-in and consent prompts, also when sync is already on. */
 export function useSetSyncEnabled() {
   const scheduler = useSyncScheduler();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (isEnabled: boolean) => scheduler.setEnabled(isEnabled),
-    onMutate: (syncEnabled) => {
-      queryClient.setQueryData<Settings>(
-        SETTINGS_KEY,
-        (settings) => settings && { ...settings, syncEnabled },
-      );
-    },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: SETTINGS_KEY }),
-  });
+  return useSettingsMutation(
+    (isEnabled: boolean) => scheduler.setEnabled(isEnabled),
+    (syncEnabled) => ({ syncEnabled }),
+  );
 }
 
 export function useRequestSync(): () => void {

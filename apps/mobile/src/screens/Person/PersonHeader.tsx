@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { getNamePreset } from '../../components/getNamePreset';
 import { MonogramTile } from '../../components/MonogramTile';
 import { spacing, useIsLargeText } from '../../theme';
-import { getNamePreset } from '../RestaurantDetail/RestaurantHeader';
 
 export function PersonHeader({ name }: { name: string }) {
   const isLargeText = useIsLargeText();

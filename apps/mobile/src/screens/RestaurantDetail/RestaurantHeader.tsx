@@ -2,20 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { getNamePreset } from '../../components/getNamePreset';
 import { KindCaption } from '../../components/KindCaption';
 import { formatCount, joinDetails, kindLabels } from '../../components/labels';
 import { StarRow } from '../../components/StarRow';
 import type { RestaurantListing } from '../../domain/types';
-import { spacing, useIsLargeText, type TextPreset } from '../../theme';
-
-const MAX_PAGE_TITLE_LENGTH = 28;
-const MAX_PAGE_TITLE_WORD_LENGTH = 10;
-
-/** A long name takes a smaller style, so that it neither fills the screen nor breaks a word. */
-export function getNamePreset(name: string): TextPreset {
-  const hasLongWord = name.split(' ').some((word) => word.length > MAX_PAGE_TITLE_WORD_LENGTH);
-  return hasLongWord || name.length > MAX_PAGE_TITLE_LENGTH ? 'longTitle' : 'pageTitle';
-}
+import { spacing, useIsLargeText } from '../../theme';
 
 export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing }) {
   const isLargeText = useIsLargeText();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/ChipRow';
 import { ChoiceChip } from '../../components/ChoiceChip';
+import { getNamePreset } from '../../components/getNamePreset';
 import { Icon } from '../../components/Icon';
 import { KindCaption } from '../../components/KindCaption';
 import { joinDetails, kindLabels } from '../../components/labels';
@@ -15,7 +16,6 @@ import { splitPeople } from '../../domain/people';
 import type { Review } from '../../domain/types';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
-import { getNamePreset } from '../RestaurantDetail/RestaurantHeader';
 
 export function ReviewHeader({ review }: { review: Review }) {
   const navigation = useNavigation<StackScreenProps<'ReviewDetail'>['navigation']>();
