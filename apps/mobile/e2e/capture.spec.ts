@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openApp, openTab } from './support/app';
-import { getTextbox } from './support/editor';
+import { getButton, getText, getTextbox, openApp, openTab } from './support/app';
 import { recordVoiceNote } from './support/recording';
 import {
   buildFixtureLaunchOptions,

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openApp } from './support/app';
-import { getOverallStar, getTextbox, saveReview } from './support/editor';
+import { getButton, getText, getTextbox, openApp } from './support/app';
+import { getOverallStar, saveReview } from './support/editor';
 
 test('acceptance 10: a review without a rating shows an inline error and is not saved', async ({
   page,

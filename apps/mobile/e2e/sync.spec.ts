@@ -1,7 +1,6 @@
 import { expect, test as baseTest, type Page } from '@playwright/test';
 
-import { answerDialog, getButton, getText, openApp, openTab } from './support/app';
-import { getTextbox } from './support/editor';
+import { answerDialog, getButton, getText, getTextbox, openApp, openTab } from './support/app';
 import {
   confirmDeleteAllData,
   createDriveAccount,

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { askQuestion, getQuestionInput, sendQuestion } from '../support/advisor';
-import { answerDialog, getButton, getText, openTab } from '../support/app';
+import { answerDialog, getButton, getText, holdRequests, openTab } from '../support/app';
 import { defineScene } from '../support/defineScene';
 
 const TONIGHT_QUESTION = 'Where should I eat tonight?';
@@ -28,7 +28,7 @@ defineScene('advisor-conversation', { notebook: 'sample', isLong: true }, async 
 
 defineScene('advisor-pending', { notebook: 'sample' }, async (page) => {
   await openConversation(page);
-  await page.route('**/advisor', () => undefined);
+  await holdRequests(page, 'advisor');
   await sendQuestion(page, TONIGHT_QUESTION);
   await expect(getText(page, 'Reading your reviews…')).toBeVisible();
 });

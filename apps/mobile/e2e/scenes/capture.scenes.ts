@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText, openApp, openTab } from '../support/app';
+import { getButton, getText, holdRequests, openApp, openTab } from '../support/app';
 import { defineScene } from '../support/defineScene';
 import { recordVoiceNote, waitForRecordedSeconds } from '../support/recording';
 
@@ -13,10 +13,6 @@ async function advanceRecording(page: Page, seconds: number): Promise<void> {
     const getRealTime = Date.now;
     Date.now = () => getRealTime() + offsetMs;
   }, seconds * 1000);
-}
-
-async function holdRequests(page: Page, route: 'transcribe' | 'structure'): Promise<void> {
-  await page.route(`**/${route}`, () => undefined);
 }
 
 async function recordRefusedNote(page: Page): Promise<void> {

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText, openApp } from '../support/app';
+import { getButton, getText, getTextbox, openApp } from '../support/app';
 import { defineScene } from '../support/defineScene';
-import { getOverallStar, getTextbox } from '../support/editor';
+import { getOverallStar } from '../support/editor';
 
 const voiceOptions = { ai: 'canned', microphone: 'synthetic' } as const;
 

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText, openTab } from '../support/app';
+import { getButton, getText, getTextbox, openTab } from '../support/app';
 import { defineScene } from '../support/defineScene';
-import { getOverallStar, getTextbox, saveReview } from '../support/editor';
+import { getOverallStar, saveReview } from '../support/editor';
 import { searchNotebook } from '../support/search';
 
 async function openPerson(page: Page, name: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText } from '../support/app';
+import { getButton, getText, holdRequests } from '../support/app';
 import { defineScene } from '../support/defineScene';
 import { openRestaurant } from '../support/notebook';
 
@@ -12,7 +12,7 @@ async function openSummary(page: Page): Promise<void> {
 defineScene('summary-current', { notebook: 'sample', isLong: true }, openSummary);
 
 defineScene('summary-first-generation', { notebook: 'sample' }, async (page) => {
-  await page.route('**/summary', () => undefined);
+  await holdRequests(page, 'summary');
   await openRestaurant(page, 'Blue Lantern');
   await expect(page.getByRole('progressbar', { name: 'Writing the summary' })).toBeVisible();
 });
@@ -30,7 +30,7 @@ defineScene('summary-first-offline', { notebook: 'sample' }, async (page) => {
 
 defineScene('summary-generating', { notebook: 'sample' }, async (page) => {
   await openSummary(page);
-  await page.route('**/summary', () => undefined);
+  await holdRequests(page, 'summary');
   await getButton(page, 'Refresh summary').click();
   await expect(getText(page, 'Writing…')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, getText } from './app';
-import { getTextbox } from './editor';
+import { getButton, getText, getTextbox } from './app';
 
 export function getQuestionInput(page: Page) {
   return getTextbox(page, 'Ask about your meals');

@@ -15,6 +15,10 @@ export function getButton(scope: Page | Locator, name: string | RegExp): Locator
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 /** Finds text on the front screen. Screens lower in the stack stay in the page, hidden. */
 export function getText(scope: Page | Locator, text: string | RegExp): Locator {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
@@ -29,4 +33,12 @@ export async function openTab(
 
 export async function answerDialog(page: Page, buttonLabel: string): Promise<void> {
   await getButton(page.getByRole('alertdialog'), buttonLabel).click();
+}
+
+/** Leaves every later request to the API's `route` without a response. */
+export async function holdRequests(
+  page: Page,
+  route: 'transcribe' | 'structure' | 'summary' | 'advisor',
+): Promise<void> {
+  await page.route(`**/${route}`, () => undefined);
 }

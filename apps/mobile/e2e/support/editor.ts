@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './app';
+import { getButton, getTextbox } from './app';
 
 export interface TypedReview {
   restaurant: string;
@@ -14,10 +14,6 @@ export function getOverallStar(page: Page, rating: number) {
     .getByRole('radiogroup', { name: 'Overall rating' })
     .getByRole('radio')
     .nth(rating - 1);
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 /** Saves the open Editor, and waits for Restaurant Detail. */

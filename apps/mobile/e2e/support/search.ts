@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab } from './app';
-import { getTextbox } from './editor';
+import { getTextbox, openTab } from './app';
 
 export async function searchNotebook(page: Page, text: string): Promise<void> {
   await openTab(page, 'Search');
