@@ -5,7 +5,7 @@ import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
-// Generous, so that a loaded machine does not fail a test.
+// A long timeout, so that high CPU load does not fail a test.
 configure({ asyncUtilTimeout: 15_000 });
 
 // The library's own cleanup yields to the event loop before it unmounts. Pending timers of

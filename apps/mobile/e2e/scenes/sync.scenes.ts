@@ -13,11 +13,11 @@ import {
 function defineSyncScene(
   name: string,
   options: { driveAccess?: string; isLong?: boolean },
-  reachState: (page: Page, driveAccount: string) => Promise<void>,
+  arrangeState: (page: Page, driveAccount: string) => Promise<void>,
 ) {
   const driveAccount = createDriveAccount();
   defineScene(name, { notebook: 'sample', driveAccount, ...options }, (page) =>
-    reachState(page, driveAccount),
+    arrangeState(page, driveAccount),
   );
 }
 

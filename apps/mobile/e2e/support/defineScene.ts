@@ -11,20 +11,20 @@ interface SceneOptions extends AppOptions {
 }
 
 /**
- * Declares one state of one screen. `reachState` starts from the launched app. The `screenshots`
+ * Declares one state of one screen. `arrangeState` starts from the launched app. The `screenshots`
  * project then captures the state, and the `accessibility` project audits it.
  */
 export function defineScene(
   name: string,
   { isLong = false, ...appOptions }: SceneOptions,
-  reachState: (page: Page) => Promise<void>,
+  arrangeState: (page: Page) => Promise<void>,
 ): void {
   test(name, async ({ page }, testInfo) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
     await applySafeArea(page, 390);
     await openApp(page, appOptions);
-    await reachState(page);
+    await arrangeState(page);
 
     if (testInfo.project.name === 'screenshots') {
       await captureScene(page, name, isLong);

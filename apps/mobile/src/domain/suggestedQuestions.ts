@@ -10,16 +10,17 @@ const LONG_ABSENCE_DAY_COUNT = 90;
 const SELF_KEYS = ['me', 'myself', 'i', 'just me', 'us', 'we', 'solo', 'alone', 'everyone'];
 
 /** Keeps the first item of each key, which is the latest when `items` are newest first. */
-function keepLatest<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+function selectFirstPerKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
   return [...groupBy(items, getKey).values()].flatMap((group) => group.slice(0, 1));
 }
 
 /** The name of the most recently visited restaurant with a dish whose latest verdict matches. */
 function findRestaurantName(reviews: readonly Review[], verdict: Verdict): string | undefined {
   const entries = reviews.flatMap((review) => review.dishes.map((dish) => ({ review, dish })));
-  return keepLatest(entries, ({ review, dish }) => `${review.restaurantId} ${dish.nameKey}`).find(
-    ({ dish }) => dish.verdict === verdict,
-  )?.review.restaurantName;
+  return selectFirstPerKey(
+    entries,
+    ({ review, dish }) => `${review.restaurantId} ${dish.nameKey}`,
+  ).find(({ dish }) => dish.verdict === verdict)?.review.restaurantName;
 }
 
 /** The most recent companion who liked a dish, as named inside a sentence: "Maya", "the kids". */
@@ -34,9 +35,10 @@ function findCompanionName(reviews: readonly Review[]): string | undefined {
 /** Returns only questions that `reviews`, newest first, hold an answer to. */
 export function buildSuggestedQuestions(reviews: readonly ReviewWithRestaurant[]): string[] {
   const openReviews = reviews.filter(({ closed }) => !closed);
-  const goodLatestVisits = keepLatest(openReviews, ({ restaurantId }) => restaurantId).filter(
-    ({ rating }) => rating >= MIN_GOOD_RATING,
-  );
+  const goodLatestVisits = selectFirstPerKey(
+    openReviews,
+    ({ restaurantId }) => restaurantId,
+  ).filter(({ rating }) => rating >= MIN_GOOD_RATING);
   const reorderName = findRestaurantName(openReviews, 'liked');
   const skipName = findRestaurantName(openReviews, 'disliked');
   const companionName = findCompanionName(openReviews);

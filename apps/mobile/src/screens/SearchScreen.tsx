@@ -20,7 +20,8 @@ import { useSearchState } from './Search/useSearchState';
 export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
   const isLargeText = useIsLargeText();
   const countsQuery = useRestaurantCounts(false);
-  const { text, changeText, searchedText, resultsQuery, limits, raiseLimit } = useSearchState();
+  const { text, changeText, searchedText, resultsQuery, limits, increaseGroupLimit } =
+    useSearchState();
   const results = resultsQuery.data;
   const items = results ? buildSearchItems(results, limits) : [];
   useAnnouncement(results && searchedText && formatCount(countMatches(results), 'result'));
@@ -82,7 +83,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
       }
     >
       {items.length > 0 ? (
-        <ResultList items={items} searchedText={searchedText} onShowMore={raiseLimit} />
+        <ResultList items={items} searchedText={searchedText} onShowMore={increaseGroupLimit} />
       ) : (
         renderState()
       )}

@@ -5,7 +5,7 @@ import { getDraft, listDrafts } from '../../src/database/drafts';
 import { toCalendarDate } from '../../src/domain/dates';
 import { discardDraft } from '../../src/drafts/recordings';
 import type { FakeReply } from '../fakes/FakeApiServer';
-import { addDraft, buildRefusal, DRAFT_ID } from '../support/draftBuilders';
+import { addDraft, buildClientErrorReply, DRAFT_ID } from '../support/draftBuilders';
 import { createTestDevice, type TestDevice } from '../support/renderApp';
 import { addReview, buildDish } from '../support/reviewBuilders';
 import { advanceTime, launchQueue, setUpQueueTests } from './queueHarness';
@@ -157,7 +157,10 @@ describe('failure rules', () => {
   });
 
   it('fails at once on a 4xx and keeps its message', async () => {
-    device.api.setReply('transcribe', buildRefusal('no_speech', 'No speech was detected.'));
+    device.api.setReply(
+      'transcribe',
+      buildClientErrorReply('no_speech', 'No speech was detected.'),
+    );
     await launchQueue(device);
     await advanceTime(600_000);
 

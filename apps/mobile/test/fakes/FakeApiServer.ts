@@ -38,16 +38,16 @@ export class FakeApiServer {
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     this.requests.push({ route, body, config });
 
-    const abortion = new Promise<never>((_, reject) =>
+    const abortRejection = new Promise<never>((_, reject) =>
       config.signal?.addEventListener?.('abort', () => reject(new CanceledError())),
     );
     const handler = this.handlers.get(route);
     const reply: FakeReply = await Promise.race([
       handler?.() ?? { status: 200, body: cannedResponses[route] },
-      abortion,
+      abortRejection,
     ]);
     if (reply === 'noResponse') {
-      return abortion;
+      return abortRejection;
     }
     if (reply === 'networkError') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);

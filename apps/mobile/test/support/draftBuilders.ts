@@ -20,6 +20,6 @@ export async function listRecordingNames({ services }: TestDevice): Promise<stri
   return (await services.files.listFiles('/recordings')).map(({ name }) => name);
 }
 
-export function buildRefusal(code: string, detail = 'Refused.'): FakeReply {
+export function buildClientErrorReply(code: string, detail = 'Refused.'): FakeReply {
   return { status: 422, body: { code, detail } };
 }

@@ -66,7 +66,7 @@ export function useRestaurantForm(restaurant: RestaurantListing | null) {
     })();
   });
 
-  function leaveTo(restaurantId: string) {
+  function navigateToRestaurant(restaurantId: string) {
     isFinishedRef.current = true;
     if (restaurantId === restaurant?.id) {
       navigation.goBack();
@@ -80,9 +80,9 @@ export function useRestaurantForm(restaurant: RestaurantListing | null) {
     const result = await saveRestaurant.mutateAsync(request);
     if (result.status === 'saved') {
       haptics.triggerFeedback('success');
-      leaveTo(result.restaurantId);
+      navigateToRestaurant(result.restaurantId);
     } else if (await dialogs.requestConfirmation(buildClashRequest(restaurant, result.name))) {
-      return restaurant ? saveValues(values, true) : leaveTo(result.restaurantId);
+      return restaurant ? saveValues(values, true) : navigateToRestaurant(result.restaurantId);
     }
   }
 

@@ -23,9 +23,9 @@ export function useSearchState() {
     setLimits(INITIAL_LIMITS);
   }
 
-  function raiseLimit(group: GroupName): void {
+  function increaseGroupLimit(group: GroupName): void {
     setLimits({ ...limits, [group]: limits[group] + LIMIT_INCREMENT });
   }
 
-  return { text, changeText, searchedText, resultsQuery, limits, raiseLimit };
+  return { text, changeText, searchedText, resultsQuery, limits, increaseGroupLimit };
 }

@@ -4,7 +4,7 @@ import { cannedResponses } from '../../../dev/aiStandIn/cannedResponses';
 import { listDrafts } from '../../../src/database/drafts';
 import { listReviews } from '../../../src/database/reviewQueries';
 import { recordVoiceNote } from '../../support/captureSteps';
-import { buildRefusal, listRecordingNames } from '../../support/draftBuilders';
+import { buildClientErrorReply, listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
@@ -12,7 +12,7 @@ const PENDING_MESSAGE = 'Saved; will process when online.';
 
 let device: TestDevice;
 
-async function reachProcessing() {
+async function openProcessingScreen() {
   await renderApp(device);
   await recordVoiceNote(device);
 }
@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 it('saves a voice review in three taps: Record, Stop, Save', async () => {
-  await reachProcessing();
+  await openProcessingScreen();
   await pressButton('Save review');
 
   await screen.findByRole('button', { name: 'Add review' });
@@ -36,7 +36,7 @@ it('saves a voice review in three taps: Record, Stop, Save', async () => {
 
 it('shows the transcript while structuring', async () => {
   device.api.setReply('structure', 'noResponse');
-  await reachProcessing();
+  await openProcessingScreen();
 
   expect(await screen.findByText(`“${cannedResponses.transcribe.text}”`)).toBeOnTheScreen();
   expect(screen.getByLabelText('Transcribing, done. 14 seconds of audio')).toBeOnTheScreen();
@@ -45,14 +45,14 @@ it('shows the transcript while structuring', async () => {
 
 it('says that the note is saved when offline', async () => {
   device.services.connectivity.setOnline(false);
-  await reachProcessing();
+  await openProcessingScreen();
 
   expect(await screen.findByText(PENDING_MESSAGE)).toBeOnTheScreen();
 });
 
 it('explains a Retry that cannot run offline', async () => {
   device.services.connectivity.setOnline(false);
-  await reachProcessing();
+  await openProcessingScreen();
   await pressButton('Retry');
 
   await waitFor(() =>
@@ -65,7 +65,7 @@ it('explains a Retry that cannot run offline', async () => {
 
 it('opens the Editor after a Retry succeeds', async () => {
   device.api.setReply('transcribe', { status: 503, body: {}, headers: { 'retry-after': '300' } });
-  await reachProcessing();
+  await openProcessingScreen();
   await screen.findByText(PENDING_MESSAGE);
   device.api.restoreReply('transcribe');
   await pressButton('Retry');
@@ -77,15 +77,15 @@ it.each([
   ['no_speech', 'We couldn’t hear any words in this recording.'],
   ['new_code', 'The AI service turned this recording down: Refused.'],
 ])('words a refusal with the code %s', async (code, expectedMessage) => {
-  device.api.setReply('transcribe', buildRefusal(code));
-  await reachProcessing();
+  device.api.setReply('transcribe', buildClientErrorReply(code));
+  await openProcessingScreen();
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('offers to record again when no speech was heard', async () => {
-  device.api.setReply('transcribe', buildRefusal('no_speech'));
-  await reachProcessing();
+  device.api.setReply('transcribe', buildClientErrorReply('no_speech'));
+  await openProcessingScreen();
   await pressButton('Record again');
 
   expect(await screen.findByText('Recording')).toBeOnTheScreen();
@@ -93,7 +93,7 @@ it('offers to record again when no speech was heard', async () => {
 
 it('keeps the audio and the transcript in a review that is typed manually', async () => {
   device.api.setReply('structure', 'noResponse');
-  await reachProcessing();
+  await openProcessingScreen();
   await screen.findByLabelText(/^Structuring, in progress/);
   await pressButton('Type manually');
   const restaurantInput = await screen.findByLabelText('Restaurant');
@@ -112,8 +112,8 @@ it('keeps the audio and the transcript in a review that is typed manually', asyn
 });
 
 it('deletes a failed note and returns Home', async () => {
-  device.api.setReply('transcribe', buildRefusal('no_speech'));
-  await reachProcessing();
+  device.api.setReply('transcribe', buildClientErrorReply('no_speech'));
+  await openProcessingScreen();
   await pressButton('Delete voice note');
 
   await screen.findByRole('button', { name: 'Type' });
@@ -123,7 +123,7 @@ it('deletes a failed note and returns Home', async () => {
 
 it('leaves a banner on Home when closed', async () => {
   device.api.setReply('transcribe', 'noResponse');
-  await reachProcessing();
+  await openProcessingScreen();
   await screen.findByText('Writing up your meal');
   await pressButton('Close');
 

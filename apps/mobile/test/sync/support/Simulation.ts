@@ -21,7 +21,7 @@ export interface UserWrite {
   notes: string | null;
 }
 
-const MAX_SETTLING_ROUNDS = 8;
+const MAX_SYNC_ROUND_COUNT = 8;
 
 function selectTarget<Item>(items: Item[], index: number): Item | undefined {
   return items[index % items.length];
@@ -32,7 +32,7 @@ export class Simulation {
   readonly userWrites: UserWrite[] = [];
   /** The latest confirmation of "Delete all data", by the confirming device's clock. */
   deleteAllTimeMs = -Infinity;
-  private trueTimeMs = START_TIME_MS;
+  private referenceTimeMs = START_TIME_MS;
   private readonly accountSnapshots: FakeCloudAccount[] = [];
 
   private constructor(
@@ -49,7 +49,7 @@ export class Simulation {
   async runStep(step: Step): Promise<void> {
     const device = this.activateDevice(step.deviceIndex);
     if (step.type === 'sync') return this.syncWithFaults(device, step);
-    if (step.type === 'stayOffline45Days') return this.skip45Days(device);
+    if (step.type === 'stayOffline45Days') return this.simulateOfflinePeriod(device);
 
     const reviewsBefore = await device.listReviews();
     const notes = `save ${this.userWrites.length}`;
@@ -71,12 +71,12 @@ export class Simulation {
   async syncUntilIdle(): Promise<void> {
     const countWrites = () =>
       this.devices.reduce((sum, { cloud }) => sum + cloud.requestCounts.write, 0);
-    for (let round = 0; round < MAX_SETTLING_ROUNDS; round += 1) {
+    for (let round = 0; round < MAX_SYNC_ROUND_COUNT; round += 1) {
       const writeCount = countWrites();
       for (const index of this.devices.keys()) await this.activateDevice(index).sync();
       if (countWrites() === writeCount) return;
     }
-    throw new Error(`Devices still upload after ${MAX_SETTLING_ROUNDS} rounds`);
+    throw new Error(`Devices still upload after ${MAX_SYNC_ROUND_COUNT} rounds`);
   }
 
   close(): void {
@@ -84,8 +84,8 @@ export class Simulation {
   }
 
   private activateDevice(index: number): SyncDevice {
-    this.trueTimeMs += 1000;
-    jest.setSystemTime(this.trueTimeMs + milliseconds({ days: this.clockOffsetDays[index] }));
+    this.referenceTimeMs += 1000;
+    jest.setSystemTime(this.referenceTimeMs + milliseconds({ days: this.clockOffsetDays[index] }));
     return this.devices[index] as SyncDevice;
   }
 
@@ -134,9 +134,9 @@ export class Simulation {
   }
 
   /** The other devices sync before and after, which purges tombstones and expires files. */
-  private async skip45Days(offlineDevice: SyncDevice) {
+  private async simulateOfflinePeriod(offlineDevice: SyncDevice) {
     for (const days of [0, 45]) {
-      this.trueTimeMs += milliseconds({ days });
+      this.referenceTimeMs += milliseconds({ days });
       for (const [index, device] of this.devices.entries()) {
         if (device !== offlineDevice) await this.activateDevice(index).sync();
       }
