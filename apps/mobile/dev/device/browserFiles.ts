@@ -57,10 +57,7 @@ export function createBrowserFiles(freeBytes: number): FileSystem {
     deleteFile,
     readTextFile: async (path) => (await readFile(path)).text(),
     writeTextFile: writeFile,
-    async moveFile(sourcePath, destinationPath) {
-      await writeFile(destinationPath, await readFile(sourcePath));
-      await deleteFile(sourcePath);
-    },
+    readBinaryFile: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
     getFreeBytes: () => Promise.resolve(freeBytes),
     // As on a phone, the part's name does not reveal the draft's id.
     createAudioUploadPart: async (path) =>

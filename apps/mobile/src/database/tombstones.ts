@@ -17,6 +17,7 @@ export async function writeReviewTombstone(
       notes: null,
       transcript: null,
       audioPath: null,
+      audioDurationSec: null,
       updatedAt,
       repairCount,
       writerId,

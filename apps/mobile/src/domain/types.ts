@@ -91,6 +91,8 @@ export interface Review {
   transcript: string | null;
   /** A file name in the recordings directory; null if the audio is not on this device. */
   audioPath: string | null;
+  /** Null whenever `audioPath` is. */
+  audioDurationSec: number | null;
   dishes: DishEntry[];
   createdAt: Timestamp;
   updatedAt: Timestamp;

@@ -2,11 +2,13 @@ import { focusManager } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 
+import { insertDraft } from '../database/drafts';
+import { deleteRecordings, resolveRecordingPath } from '../database/recordingFiles';
 import type { Database } from '../database/schema';
 import { MIN_RECORDING_MS } from '../domain/duration';
 import type { Services, Unsubscribe } from '../services/types';
 import { RecordingMonitor, type AutoStopReason } from './RecordingMonitor';
-import { discardDraft, getPartialPath, storeRecording } from './recordings';
+import { buildAudioPath, discardDraft, readRecordingDurationSec } from './recordings';
 
 /** Five minutes take 2.4 MB. The rest is a margin for the database and for other apps. */
 const MIN_FREE_BYTES = 10_000_000;
@@ -57,6 +59,7 @@ export class RecordingSession {
   private readonly dependencies: RecordingDependencies;
   private readonly mutex = new Mutex();
   private readonly draftId = createUuid();
+  private readonly audioPath = buildAudioPath(this.draftId);
   private state: RecordingState = { phase: 'idle' };
   private isOpen = false;
 
@@ -146,7 +149,8 @@ export class RecordingSession {
     const { recorder, files, haptics, keepAwake } = this.dependencies;
     // iOS suppresses haptics while it records, so they come before the start and after the stop.
     haptics.triggerFeedback('impact');
-    await recorder.startRecording(getPartialPath(files, this.draftId), this.monitor.handleProgress);
+    const path = resolveRecordingPath(files, this.audioPath);
+    await recorder.startRecording(path, this.monitor.handleProgress);
     keepAwake.setKeepAwake(true);
     this.monitor.startStallChecks();
     this.setState({ phase: 'recording' });
@@ -154,14 +158,15 @@ export class RecordingSession {
 
   /** Resolves with whether the recorder wrote a playable file. */
   private async stopRecorder(): Promise<boolean> {
-    const { recorder, haptics, keepAwake } = this.dependencies;
+    const { recorder, files, haptics, keepAwake } = this.dependencies;
     this.setState({ phase: 'stopping' });
     this.monitor.stopStallChecks();
     try {
       await recorder.stopRecording();
       return true;
     } catch {
-      return false;
+      // Releasing the microphone can fail after the file has been finished.
+      return (await readRecordingDurationSec(files, this.audioPath).catch(() => null)) !== null;
     } finally {
       keepAwake.setKeepAwake(false);
       haptics.triggerFeedback('impact');
@@ -170,8 +175,9 @@ export class RecordingSession {
 
   private async storeDraft(stopReason?: AutoStopReason): Promise<void> {
     try {
-      await storeRecording(this.dependencies, {
+      await insertDraft(this.dependencies.database, {
         id: this.draftId,
+        audioPath: this.audioPath,
         durationSec: this.monitor.getElapsedSeconds(),
         restaurantId: this.dependencies.restaurantId,
       });
@@ -181,8 +187,10 @@ export class RecordingSession {
     this.setState({ phase: 'stored', draftId: this.draftId, stopReason });
   }
 
-  /** A partial file that cannot be deleted now is deleted at the next launch. */
+  /** A file that cannot be deleted now is left to launch recovery. */
   private deleteAudio(): Promise<void> {
-    return discardDraft(this.dependencies, this.draftId).catch(() => undefined);
+    return deleteRecordings(this.dependencies.files, [this.audioPath])
+      .then(() => discardDraft(this.dependencies, this.draftId))
+      .catch(() => undefined);
   }
 }

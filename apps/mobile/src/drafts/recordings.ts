@@ -4,10 +4,13 @@ import {
   insertDraft,
   listAudioPaths,
   wasSavedAsReview,
-  type NewDraft,
 } from '../database/drafts';
 import { deleteRecordings, resolveRecordingPath } from '../database/recordingFiles';
 import type { Database } from '../database/schema';
+import { deleteUnsavedInput } from '../database/unsavedInput';
+import { MAX_RECORDING_SECONDS } from '../domain/duration';
+import { buildInputKey } from '../domain/editorSession';
+import { parseMp4DurationSec } from '../domain/mp4';
 import type { FileSystem } from '../services/types';
 
 export interface RecordingStorage {
@@ -15,25 +18,20 @@ export interface RecordingStorage {
   files: FileSystem;
 }
 
-// An MPEG-4 file is unplayable until the recorder stops, so its name tells whether it is complete.
-const PARTIAL_SUFFIX = '.partial.m4a';
-const COMPLETE_SUFFIX = '.m4a';
+const AUDIO_EXTENSION = '.m4a';
 
-export function getPartialPath(files: FileSystem, draftId: string): string {
-  return resolveRecordingPath(files, draftId + PARTIAL_SUFFIX);
+export function buildAudioPath(draftId: string): string {
+  return draftId + AUDIO_EXTENSION;
 }
 
-/** Marks a stopped recording as complete and inserts its draft. It can be repeated after a failure. */
-export async function storeRecording(
-  { database, files }: RecordingStorage,
-  draft: Omit<NewDraft, 'audioPath'>,
-): Promise<void> {
-  const audioPath = draft.id + COMPLETE_SUFFIX;
-  const partialPath = getPartialPath(files, draft.id);
-  if (await files.fileExists(partialPath)) {
-    await files.moveFile(partialPath, resolveRecordingPath(files, audioPath));
-  }
-  await insertDraft(database, { ...draft, audioPath });
+/** Resolves with null if the recorder did not finish the file, which is then unplayable. */
+export async function readRecordingDurationSec(
+  files: FileSystem,
+  audioPath: string,
+): Promise<number | null> {
+  const bytes = await files.readBinaryFile(resolveRecordingPath(files, audioPath));
+  const durationSec = parseMp4DurationSec(bytes);
+  return durationSec === null ? null : Math.min(durationSec, MAX_RECORDING_SECONDS);
 }
 
 /** Deletes the audio before the row, because a file without a row would be recovered as a draft. */
@@ -41,8 +39,10 @@ export async function discardDraft(
   { database, files }: RecordingStorage,
   draftId: string,
 ): Promise<void> {
-  const audioPath = (await getDraft(database, draftId))?.audioPath ?? draftId + COMPLETE_SUFFIX;
-  await deleteRecordings(files, [audioPath, draftId + PARTIAL_SUFFIX]);
+  // Without a row, the audio belongs to the review that the draft has become.
+  const draft = await getDraft(database, draftId);
+  await deleteRecordings(files, draft ? [draft.audioPath] : []);
+  await deleteUnsavedInput(database, buildInputKey({ kind: 'draft', draftId }));
   await deleteDraft(database, draftId);
 }
 
@@ -53,21 +53,23 @@ export async function discardDraft(
 export async function recoverRecordings({ database, files }: RecordingStorage): Promise<number> {
   const referencedNames = new Set(await listAudioPaths(database));
   const unreferencedFiles = (await files.listFiles(files.recordingsDirectory)).filter(
-    ({ name }) => name.endsWith(COMPLETE_SUFFIX) && !referencedNames.has(name),
+    ({ name }) => name.endsWith(AUDIO_EXTENSION) && !referencedNames.has(name),
   );
 
   let partialCount = 0;
   for (const { name, modifiedAt } of unreferencedFiles) {
-    const id = name.slice(0, -COMPLETE_SUFFIX.length);
-    if (name.endsWith(PARTIAL_SUFFIX)) {
+    const id = name.slice(0, -AUDIO_EXTENSION.length);
+    if (await wasSavedAsReview(database, id)) {
+      await deleteRecordings(files, [name]);
+      continue;
+    }
+    const durationSec = await readRecordingDurationSec(files, name);
+    if (durationSec === null) {
       partialCount += 1;
       await deleteRecordings(files, [name]);
-    } else if (await wasSavedAsReview(database, id)) {
-      await deleteRecordings(files, [name]);
     } else {
-      // The duration was lost with the row, and 0 stands for an unknown one.
       const createdAt = modifiedAt.toISOString();
-      await insertDraft(database, { id, audioPath: name, durationSec: 0, createdAt });
+      await insertDraft(database, { id, audioPath: name, durationSec, createdAt });
     }
   }
   return partialCount;

@@ -41,7 +41,11 @@ export const fileSystem: FileSystem = {
     await RNFS.writeFile(path, text, 'utf8');
   },
 
-  moveFile: (sourcePath, destinationPath) => RNFS.moveFile(sourcePath, destinationPath),
+  async readBinaryFile(path) {
+    // The `ascii` encoding yields one character for each byte, also above 127.
+    const characters = await RNFS.readFile(path, 'ascii');
+    return new Uint8Array(characters.length).map((_, index) => characters.charCodeAt(index));
+  },
 
   async deleteFile(path) {
     try {

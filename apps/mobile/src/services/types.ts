@@ -64,7 +64,7 @@ export interface FileSystem {
   fileExists(path: string): Promise<boolean>;
   readTextFile(path: string): Promise<string>;
   writeTextFile(path: string, text: string): Promise<void>;
-  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  readBinaryFile(path: string): Promise<Uint8Array>;
   /** Resolves also when the file does not exist. */
   deleteFile(path: string): Promise<void>;
   getFreeBytes(): Promise<number>;

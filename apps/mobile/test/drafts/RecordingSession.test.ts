@@ -109,6 +109,18 @@ describe('stopping', () => {
     await expectNothingStored();
   });
 
+  it('keeps a finished file although the recorder reports an error', async () => {
+    const { session, getState } = await startSession(5000);
+    const { stopRecording } = device.services.recorder;
+    const finishFile = stopRecording.getMockImplementation()!;
+    stopRecording.mockImplementationOnce(() =>
+      finishFile().then(() => Promise.reject(new Error('The audio session is busy'))),
+    );
+    await session.stopRecording();
+
+    expect(getState()).toMatchObject({ phase: 'stored' });
+  });
+
   it('keeps the audio when the database is full, and stores its draft on retry', async () => {
     const connection = await device.services.openDatabase();
     const { session, getState } = await startSession(5000);

@@ -26,10 +26,8 @@ export class FakeFileSystem implements FileSystem {
     return Promise.resolve();
   };
 
-  moveFile = async (sourcePath: string, destinationPath: string): Promise<void> => {
-    await this.writeTextFile(destinationPath, await this.readTextFile(sourcePath));
-    await this.deleteFile(sourcePath);
-  };
+  /** Each character of the stored text is one byte. */
+  readBinaryFile = async (path: string) => Buffer.from(await this.readTextFile(path), 'latin1');
 
   deleteFile = (path: string): Promise<void> => {
     this.contents.delete(path);

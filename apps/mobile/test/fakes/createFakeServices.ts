@@ -1,4 +1,5 @@
 import type { ConfirmationRequest, RecordingProgress, Services } from '../../src/services/types';
+import { FINISHED_RECORDING } from '../support/finishedRecording';
 import { openTestConnection } from '../support/testDatabase';
 import { FakeFileSystem } from './FakeFileSystem';
 import { FakeSyncStore } from './FakeSyncStore';
@@ -21,14 +22,16 @@ function createFakeConnectivity() {
 
 function createFakeRecorder(files: FakeFileSystem) {
   let progressListener: ((progress: RecordingProgress) => void) | null = null;
+  let recordingPath = '';
   return {
     startRecording: jest.fn((path: string, onProgress: (progress: RecordingProgress) => void) => {
       progressListener = onProgress;
-      return files.writeTextFile(path, 'audio');
+      recordingPath = path;
+      return files.writeTextFile(path, 'unfinished audio');
     }),
     stopRecording: jest.fn(() => {
       progressListener = null;
-      return Promise.resolve();
+      return files.writeTextFile(recordingPath, FINISHED_RECORDING);
     }),
     emitProgress: (progress: RecordingProgress) => progressListener?.(progress),
   };

@@ -16,7 +16,7 @@ import { addReview, buildReviewValues } from '../support/reviewBuilders';
 import { openTestDatabase } from '../support/testDatabase';
 
 const VIEW = { homeFilter: 'all', homeSort: 'rating', hideClosed: false } as const;
-const AUDIO_PATH = '/recordings/note.m4a';
+const AUDIO_PATH = '/recordings/draft.m4a';
 const VOICE_REVIEW = { reviewId: 'review', draftId: 'draft', values: buildReviewValues() };
 
 let database: Database;
@@ -26,7 +26,7 @@ beforeEach(async () => {
   database = await openTestDatabase();
   services = createFakeServices();
   await services.files.writeTextFile(AUDIO_PATH, 'audio');
-  await insertDraft(database, { id: 'draft', audioPath: 'note.m4a', durationSec: 9 });
+  await insertDraft(database, { id: 'draft', audioPath: 'draft.m4a', durationSec: 9 });
 });
 
 function renderDataHook<Result>(useHook: () => Result) {

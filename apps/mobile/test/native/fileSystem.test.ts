@@ -44,12 +44,10 @@ test('writes a file after the system has cleared the cache', async () => {
   expect(await fileSystem.readTextFile(path)).toBe('Phở');
 });
 
-test('moves a file', async () => {
-  disk.files.set(`${audioPath}.partial`, 'audio');
+test('reads a file as bytes', async () => {
+  disk.files.set(audioPath, '\x00a\xff');
 
-  await fileSystem.moveFile(`${audioPath}.partial`, audioPath);
-
-  expect([...disk.files.keys()]).toEqual([audioPath]);
+  expect([...(await fileSystem.readBinaryFile(audioPath))]).toEqual([0, 97, 255]);
 });
 
 test('deletes a file', async () => {

@@ -37,6 +37,7 @@ export const RECORD_TABLE_STATEMENTS = [
     source TEXT NOT NULL CHECK (source IN ('voice', 'typed')),
     transcript TEXT,
     audioPath TEXT,
+    audioDurationSec INTEGER,
     createdAt TEXT NOT NULL,
     deleted INTEGER NOT NULL DEFAULT 0,
     ${VERSION_COLUMNS}

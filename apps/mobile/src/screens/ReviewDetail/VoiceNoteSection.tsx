@@ -9,7 +9,8 @@ import { SectionHeading } from '../../components/SectionHeading';
 import type { Review } from '../../domain/types';
 import { spacing } from '../../theme';
 
-export function VoiceNoteSection({ review: { audioPath, transcript } }: { review: Review }) {
+export function VoiceNoteSection({ review }: { review: Review }) {
+  const { audioPath, audioDurationSec, transcript } = review;
   return (
     <View style={styles.section}>
       <SectionHeading>What you said</SectionHeading>
@@ -22,7 +23,7 @@ export function VoiceNoteSection({ review: { audioPath, transcript } }: { review
             </AppText>
           </View>
         ) : (
-          <AudioPlayer audioPath={audioPath} />
+          <AudioPlayer audioPath={audioPath} durationSec={audioDurationSec ?? undefined} />
         )}
         {transcript !== null && (
           <>

@@ -43,11 +43,6 @@ export const fakeFs = {
   readFile: (path: string) => runOnPath(path, () => disk.files.get(path)),
   writeFile: (path: string, text: string) =>
     runOnPath(dirname(path), () => void disk.files.set(path, text)),
-  moveFile: (sourcePath: string, destinationPath: string) =>
-    runOnPath(sourcePath, () => {
-      disk.files.set(destinationPath, disk.files.get(sourcePath) ?? '');
-      disk.files.delete(sourcePath);
-    }),
   unlink: (path: string) =>
     runOnPath(path, () => {
       if (disk.readOnlyPaths.has(path)) throw new Error('Permission denied');

@@ -136,7 +136,7 @@ it('presets the restaurant from which it was opened', async () => {
 });
 
 it('tells the user at launch about a recording that a kill cut off', async () => {
-  await device.services.files.writeTextFile('/recordings/killed.partial.m4a', 'audio');
+  await device.services.files.writeTextFile('/recordings/killed.m4a', 'audio');
   await renderApp(device);
 
   await waitFor(() =>
