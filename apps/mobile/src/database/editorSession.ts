@@ -48,13 +48,15 @@ async function loadSavedSource(database: Database, id: string): Promise<SessionS
   if (review === null) {
     return null;
   }
-  const { source, transcript, audioPath, createdAt } = review;
+  const { restaurantName, source, transcript, audioPath, createdAt } = review;
+  const durationSec = review.audioDurationSec ?? undefined;
   return {
     reviewId: id,
-    editedReview: { source, transcript, createdAt },
+    editedReview: { restaurantName, source, transcript, createdAt },
     initialValues: buildReviewValues(review),
     isModeKnown: true,
-    voiceNote: audioPath || transcript ? { audioPath, transcript, hasFilledForm: false } : null,
+    voiceNote:
+      audioPath || transcript ? { audioPath, transcript, durationSec, hasFilledForm: false } : null,
   };
 }
 
@@ -83,13 +85,20 @@ export async function loadEditorSession(
     (await listUnsavedInputs(database)).find(({ key }) => key === inputKey)?.input,
   );
   if (storedInput === null) {
-    return source && { ...source, target, restoredValues: null };
+    if (source === null) {
+      return null;
+    }
+    const { reviewId } = source;
+    const sessionTarget = target.kind === 'new' ? { ...target, reviewId } : target;
+    return { ...source, target: sessionTarget, restoredValues: null };
   }
   const { values, ...storedIdentity } = storedInput;
   return {
     ...(source ?? buildTypedSource(buildBlankValues(null))),
     ...storedIdentity,
     restoredValues: values,
+    // The input can be from before the draft was structured.
+    voiceNote: source?.voiceNote ? { ...source.voiceNote, hasFilledForm: false } : null,
     isModeKnown: true,
   };
 }

@@ -7,6 +7,7 @@ import { restaurantSchema, type RestaurantValues } from '../domain/validation';
 import { runNotebookTransaction } from './runNotebookTransaction';
 import type { Database, RestaurantTable } from './schema';
 import { writeRestaurantTombstone, writeReviewTombstone } from './tombstones';
+import { deleteUnsavedEdit, renameRestaurantInUnsavedInputs } from './unsavedInput';
 import { buildNextVersion } from './versions';
 
 type RestaurantRow = Selectable<RestaurantTable>;
@@ -78,7 +79,12 @@ export async function resolveRestaurant(
   return restaurant.id;
 }
 
-async function moveReviews(transaction: Database, sourceId: string, targetId: string) {
+/** Moves a restaurant's live reviews and its drafts to another restaurant. */
+export async function moveReviews(
+  transaction: Database,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   // `updatedAt` is kept, so that the move loses to an edit or a deletion on another device.
   await transaction
     .updateTable('review')
@@ -119,6 +125,7 @@ export async function saveRestaurant(
       });
       if (restaurant) {
         await moveReviews(transaction, restaurant.id, other.id);
+        await renameRestaurantInUnsavedInputs(transaction, restaurant.nameKey, other.name);
         const version = buildNextVersion(restaurant.updatedAt);
         await writeRestaurantTombstone(transaction, restaurant.id, version);
       }
@@ -128,6 +135,7 @@ export async function saveRestaurant(
       return { status: 'saved', restaurantId: await insertRestaurant(transaction, values) };
     }
     await updateRestaurant(transaction, restaurant, columns);
+    await renameRestaurantInUnsavedInputs(transaction, restaurant.nameKey, columns.name);
     return { status: 'saved', restaurantId: restaurant.id };
   });
 }
@@ -162,6 +170,7 @@ export function deleteRestaurant(database: Database, restaurantId: string): Prom
       .execute();
     for (const review of reviews) {
       await writeReviewTombstone(transaction, review.id, buildNextVersion(review.updatedAt));
+      await deleteUnsavedEdit(transaction, review.id);
     }
     const version = buildNextVersion(restaurant.updatedAt);
     await writeRestaurantTombstone(transaction, restaurantId, version);

@@ -7,11 +7,11 @@ import { dishNameSchema, reviewSchema, type ReviewValues } from '../domain/valid
 import { deleteDraft } from './drafts';
 import { insertRows } from './jsonRows';
 import { resolveRestaurant } from './restaurantWrites';
-import { listReviews } from './reviewQueries';
+import { getReview, listReviews } from './reviewQueries';
 import { runNotebookTransaction } from './runNotebookTransaction';
 import type { Database } from './schema';
 import { writeReviewTombstone } from './tombstones';
-import { deleteUnsavedInput } from './unsavedInput';
+import { deleteUnsavedEdit, deleteUnsavedInput } from './unsavedInput';
 import { buildNextVersion } from './versions';
 
 export interface SaveReviewRequest {
@@ -21,7 +21,7 @@ export interface SaveReviewRequest {
   /** The draft whose audio and transcript the review takes over. The draft is removed. */
   draftId?: string;
   /** For an edit, the review as it was opened. It restores a review that was deleted since. */
-  editedReview?: Pick<Review, 'source' | 'transcript' | 'createdAt'>;
+  editedReview?: Pick<Review, 'restaurantName' | 'source' | 'transcript' | 'createdAt'>;
   /** The unsaved input to remove. */
   unsavedInputKey?: string;
 }
@@ -48,6 +48,17 @@ async function resolveReviewId(transaction: Database, request: SaveReviewRequest
   return isPurged ? deriveUuid(request.reviewId, deriveUuid.URL) : request.reviewId;
 }
 
+/** An edit that leaves the name alone follows a rename or a merge that sync has imported since. */
+async function resolveRestaurantName(
+  transaction: Database,
+  { reviewId, editedReview }: SaveReviewRequest,
+  enteredName: string,
+): Promise<string> {
+  const isUnchanged = enteredName === editedReview?.restaurantName;
+  const review = isUnchanged ? await getReview(transaction, reviewId) : null;
+  return review?.restaurantName ?? enteredName;
+}
+
 /** Validates and saves a review in one transaction. Rejects with a `ZodError` if it is invalid. */
 export async function saveReview(
   database: Database,
@@ -62,7 +73,7 @@ export async function saveReview(
     const restaurantId = await resolveRestaurant(
       transaction,
       {
-        name: values.restaurantName,
+        name: await resolveRestaurantName(transaction, request, values.restaurantName),
         kind: values.restaurantKind ?? values.mode,
         area: values.restaurantArea,
       },
@@ -83,6 +94,7 @@ export async function saveReview(
       source: draft ? 'voice' : (original?.source ?? 'typed'),
       transcript: draft?.transcript ?? stored?.transcript ?? editedReview?.transcript ?? null,
       audioPath: draft?.audioPath ?? stored?.audioPath ?? null,
+      audioDurationSec: draft?.durationSec ?? stored?.audioDurationSec ?? null,
       createdAt: original?.createdAt ?? version.updatedAt,
       deleted: 0 as const,
       ...version,
@@ -104,6 +116,7 @@ export function deleteReview(database: Database, reviewId: string): Promise<stri
       return [];
     }
     await writeReviewTombstone(transaction, reviewId, buildNextVersion(review.updatedAt));
+    await deleteUnsavedEdit(transaction, reviewId);
     return review.audioPath === null ? [] : [review.audioPath];
   });
 }

@@ -14,7 +14,12 @@ import {
 import type { ReviewValues } from './validation';
 
 const editorTargetSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('new'), restaurantId: z.string().optional() }),
+  z.object({
+    kind: z.literal('new'),
+    restaurantId: z.string().optional(),
+    /** Resumes the unsaved input of this review. */
+    reviewId: z.string().optional(),
+  }),
   z.object({ kind: z.literal('draft'), draftId: z.string() }),
   z.object({ kind: z.literal('saved'), reviewId: z.string() }),
 ]);
@@ -49,6 +54,7 @@ const storedInputSchema = z.object({
   reviewId: z.string(),
   editedReview: z
     .object({
+      restaurantName: z.string(),
       source: z.enum(REVIEW_SOURCES),
       transcript: z.string().nullable(),
       createdAt: z.string(),
@@ -82,10 +88,11 @@ export function parseStoredInput(input: unknown): StoredInput | null {
   return storedInputSchema.safeParse(input).data ?? null;
 }
 
+/** A restaurant has one unsaved new review. Without a restaurant there can be any number. */
 export function buildInputKey(target: EditorTarget): string {
   switch (target.kind) {
     case 'new':
-      return `new:${target.restaurantId ?? ''}`;
+      return `new:${target.restaurantId ?? target.reviewId ?? ''}`;
     case 'draft':
       return `draft:${target.draftId}`;
     case 'saved':

@@ -4,6 +4,7 @@ import { getDraft, listDrafts } from '../database/drafts';
 import { discardDraft } from '../drafts/recordings';
 import { useServices } from '../services/ServicesContext';
 import { useDatabase } from './DatabaseContext';
+import { invalidateUnsavedInputs } from './unsavedInput';
 
 const DRAFTS_KEY = ['drafts'] as const;
 
@@ -28,13 +29,14 @@ export function useDraft(draftId: string | null | undefined) {
   });
 }
 
-/** Deletes a draft with its audio. */
+/** Deletes a draft with its audio and its unsaved input. */
 export function useDeleteDraft() {
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { files } = useServices();
   return useMutation({
     mutationFn: (draftId: string) => discardDraft({ database, files }, draftId),
-    onSettled: () => invalidateDrafts(queryClient),
+    onSettled: () =>
+      Promise.all([invalidateUnsavedInputs(queryClient), invalidateDrafts(queryClient)]),
   });
 }

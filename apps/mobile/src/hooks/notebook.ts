@@ -10,6 +10,7 @@ import {
 
 import type { Database, Page } from '../database/schema';
 import { useDatabase } from './DatabaseContext';
+import { invalidateUnsavedInputs } from './unsavedInput';
 
 /** The prefix of every query and mutation key over restaurants, reviews and dishes. */
 export const NOTEBOOK_KEY = ['notebook'] as const;
@@ -65,6 +66,8 @@ export function useNotebookMutation<Variables, Result>(
   return useMutation({
     mutationKey: [...NOTEBOOK_KEY, name],
     mutationFn: (variables: Variables) => write(database, variables),
-    onSettled: () => invalidateNotebook(queryClient),
+    // A save, a rename and a deletion also change the unsaved input that refers to the record.
+    onSettled: () =>
+      Promise.all([invalidateNotebook(queryClient), invalidateUnsavedInputs(queryClient)]),
   });
 }

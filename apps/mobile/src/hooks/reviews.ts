@@ -6,7 +6,6 @@ import { deleteReview, saveReview, type SaveReviewRequest } from '../database/re
 import { useServices } from '../services/ServicesContext';
 import { invalidateDrafts } from './drafts';
 import { useNotebookList, useNotebookMutation, useNotebookQuery } from './notebook';
-import { invalidateUnsavedInputs } from './unsavedInput';
 
 export type { ReviewFilter, SaveReviewRequest };
 
@@ -32,7 +31,7 @@ export function useSaveReview() {
   const queryClient = useQueryClient();
   return useNotebookMutation('saveReview', async (database, request: SaveReviewRequest) => {
     const ids = await saveReview(database, request);
-    await Promise.all([invalidateDrafts(queryClient), invalidateUnsavedInputs(queryClient)]);
+    await invalidateDrafts(queryClient);
     return ids;
   });
 }

@@ -19,7 +19,8 @@ export type StackRoutes = {
   Record: { restaurantId?: string };
   Processing: { draftId: string; stopReason?: AutoStopReason };
   ReviewEditor: EditorTarget;
-  RestaurantDetail: { restaurantId: string };
+  /** A new `savedAt` resets the tab, filters and scroll position, which could hide a saved review. */
+  RestaurantDetail: { restaurantId: string; savedAt?: number };
   RestaurantEditor: { restaurantId?: string };
   ReviewDetail: { reviewId: string };
   Person: { personKey: string };

@@ -53,7 +53,7 @@ export function RestaurantDetailScreen({
     >
       {hasReviews ? (
         <RestaurantTabList
-          key={restaurant.id}
+          key={`${restaurant.id} ${route.params.savedAt}`}
           restaurant={restaurant}
           onNameHiddenChange={setIsNameHidden}
         />

@@ -103,7 +103,8 @@ export function useReviewSubmission(
         unsavedInputKey: inputKey,
       });
       haptics.triggerFeedback('success');
-      navigation.dispatch(StackActions.popTo('RestaurantDetail', { restaurantId }));
+      const savedAt = Date.now();
+      navigation.dispatch(StackActions.popTo('RestaurantDetail', { restaurantId, savedAt }));
     }, 'Your review wasn’t saved');
 
   function showErrors(errors: FieldErrors<ReviewValues>) {

@@ -1,11 +1,12 @@
 import { insertRows, selectValues } from '../../database/jsonRows';
 import { deleteRecordings } from '../../database/recordingFiles';
+import { moveReviews } from '../../database/restaurantWrites';
 import type { Database } from '../../database/schema';
 import { writeRestaurantTombstone, writeReviewTombstone } from '../../database/tombstones';
 import { buildNameKey } from '../../domain/nameKey';
 import type { FileSystem } from '../../services/types';
 import type { RestaurantRecord, ReviewRecord, SyncRecord, Tombstone } from '../records';
-import { ensureRestaurant, moveLiveReviews } from './repairs';
+import { ensureRestaurant, findLiveRestaurant } from './repairs';
 
 function selectIds(records: readonly SyncRecord[]) {
   return selectValues(records.map(({ id }) => id));
@@ -106,9 +107,11 @@ async function importRestaurantTombstones(transaction: Database, tombstones: Tom
       .execute();
     if (remainingModes[0]) {
       const kind = remainingModes.length > 1 ? 'both' : remainingModes[0].mode;
-      const targetId = await ensureRestaurant(transaction, restaurant.name, kind);
-      await moveLiveReviews(transaction, tombstone.id, targetId);
+      await ensureRestaurant(transaction, restaurant.name, kind);
     }
+    // Without such reviews, a duplicate that the other device merged can still have local drafts.
+    const target = await findLiveRestaurant(transaction, restaurant.name);
+    if (target) await moveReviews(transaction, tombstone.id, target.id);
   }
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { v4 as createUuid } from 'uuid';
 
+import { moveReviews } from '../../database/restaurantWrites';
 import type { Database } from '../../database/schema';
 import { writeRestaurantTombstone } from '../../database/tombstones';
 import { buildNextVersion } from '../../database/versions';
@@ -23,15 +24,19 @@ function selectLiveRestaurants(transaction: Database, nameKey: string) {
     .orderBy('id');
 }
 
+export function findLiveRestaurant(transaction: Database, name: string) {
+  return selectLiveRestaurants(transaction, buildNameKey(name)).executeTakeFirst();
+}
+
 /** Resolves with the id of the live restaurant called `name`, which is created if there is none. */
 export async function ensureRestaurant(
   transaction: Database,
   name: string,
   kind: RestaurantKind,
 ): Promise<string> {
-  const nameKey = buildNameKey(name);
-  const existing = await selectLiveRestaurants(transaction, nameKey).executeTakeFirst();
+  const existing = await findLiveRestaurant(transaction, name);
   if (!existing) {
+    const nameKey = buildNameKey(name);
     const id = createUuid();
     const version = buildNextVersion();
     await transaction
@@ -48,19 +53,6 @@ export async function ensureRestaurant(
       .execute();
   }
   return existing.id;
-}
-
-export async function moveLiveReviews(
-  transaction: Database,
-  sourceRestaurantId: string,
-  targetRestaurantId: string,
-): Promise<void> {
-  await transaction
-    .updateTable('review')
-    .set({ restaurantId: targetRestaurantId, ...REPAIR_VERSION })
-    .where('restaurantId', '=', sourceRestaurantId)
-    .where('deleted', '=', 0)
-    .execute();
 }
 
 export async function listDuplicateNameKeys(database: Database): Promise<string[]> {
@@ -95,7 +87,7 @@ export async function mergeDuplicateRestaurants(
   }
 
   for (const { id, updatedAt, repairCount } of duplicates) {
-    await moveLiveReviews(transaction, id, kept.id);
+    await moveReviews(transaction, id, kept.id);
     await writeRestaurantTombstone(transaction, id, {
       updatedAt,
       repairCount: repairCount + 1,
