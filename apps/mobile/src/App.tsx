@@ -12,6 +12,7 @@ import { ApiClientContext } from './hooks/ApiClientContext';
 import { createQueryClient } from './hooks/createQueryClient';
 import { DraftQueueProvider } from './hooks/DraftQueueProvider';
 import { SyncProvider } from './hooks/SyncProvider';
+import { TodayProvider } from './hooks/TodayProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/Launch/CrashScreen';
 import { LaunchGate } from './screens/Launch/LaunchGate';
@@ -36,7 +37,9 @@ export function App({ services }: { services: Services }) {
                     <SyncProvider>
                       <DraftQueueProvider>
                         <ErrorBoundary FallbackComponent={CrashScreen}>
-                          <RootNavigator />
+                          <TodayProvider>
+                            <RootNavigator />
+                          </TodayProvider>
                         </ErrorBoundary>
                       </DraftQueueProvider>
                     </SyncProvider>

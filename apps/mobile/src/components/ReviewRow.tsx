@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatVisitDate } from '../domain/dates';
 import type { Review } from '../domain/types';
+import { useRelativeDates } from '../hooks/TodayProvider';
 import { createThemedStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { describeDishBadges, DishBadges } from './DishBadges';
@@ -23,6 +23,7 @@ export const ReviewRow = memo(function ReviewRow({
   review,
   showsRestaurant = false,
 }: ReviewRowProps) {
+  const { formatVisitDate } = useRelativeDates();
   const navigation = useNavigation();
   const styles = useStyles();
   const visitDate = formatVisitDate(review.visitDate);

@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon';
 import { joinDetails } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
-import { formatInlineDate } from '../../domain/dates';
 import type { RestaurantListing } from '../../domain/types';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { createThemedStyles, radii, spacing, useIsLargeText } from '../../theme';
 
 interface CitationCardProps {
@@ -16,6 +16,7 @@ interface CitationCardProps {
 
 /** A cited restaurant as it is now, which may differ from when the answer was given. */
 export function CitationCard({ restaurant, onPress }: CitationCardProps) {
+  const { formatInlineDate } = useRelativeDates();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { name, closed, averageRating, lastVisitDate } = restaurant;

@@ -8,10 +8,10 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconButton } from '../../components/IconButton';
 import { TextButton } from '../../components/TextButton';
-import { formatTimestamp } from '../../domain/dates';
 import type { Draft, DraftStatus } from '../../domain/types';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useRestaurant } from '../../hooks/restaurants';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { spacing, useIsLargeText } from '../../theme';
 import { describeFailure, PENDING_MESSAGE } from './draftMessages';
 import { useDraftActions } from './useDraftActions';
@@ -31,6 +31,7 @@ function describeStatus(draft: Draft, isOnline: boolean): string | null {
 }
 
 export function DraftCard({ draft }: { draft: Draft }) {
+  const { formatTimestamp } = useRelativeDates();
   const isLargeText = useIsLargeText();
   const openDraft = useOpenDraft();
   const { canRetry, retryDraft, confirmDelete } = useDraftActions(draft);

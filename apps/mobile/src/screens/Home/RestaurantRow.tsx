@@ -11,8 +11,8 @@ import { joinDetails, kindLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import { formatVisitDate } from '../../domain/dates';
 import type { RestaurantListing } from '../../domain/types';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { spacing, useIsLargeText } from '../../theme';
 import { buildRestaurantMenu, buildSwipeActions } from '../RestaurantDetail/restaurantMenus';
 import type { RestaurantActions } from '../RestaurantDetail/useRestaurantActions';
@@ -31,6 +31,7 @@ export const RestaurantRow = memo(function RestaurantRow({
   actions,
   onOpenMenu,
 }: RestaurantRowProps) {
+  const { formatVisitDate } = useRelativeDates();
   const isLargeText = useIsLargeText();
   const { name, kind, area, closed, averageRating, lastVisitDate } = restaurant;
   const topDishes = closed ? [] : restaurant.topDishes;

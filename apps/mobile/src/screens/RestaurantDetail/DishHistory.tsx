@@ -7,9 +7,9 @@ import { DishEntryRow } from '../../components/DishEntryRow';
 import { joinDetails, verdictLabels } from '../../components/labels';
 import { PressableArea } from '../../components/PressableArea';
 import { QueryFallback } from '../../components/QueryFallback';
-import { formatVisitDate } from '../../domain/dates';
 import type { DishSummary, Review } from '../../domain/types';
 import type { useReviewList } from '../../hooks/reviews';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { spacing } from '../../theme';
 import { describeDish } from './tabs/DishRow';
 import { VerdictBar } from './tabs/VerdictBar';
@@ -27,6 +27,7 @@ interface DishHistoryProps {
 
 /** The latest times that one dish was ordered. Each opens its review. */
 export function DishHistory({ reviewsQuery, dish, onRename, onLeave }: DishHistoryProps) {
+  const { formatVisitDate } = useRelativeDates();
   const navigation = useNavigation();
 
   function renderEntry(review: Review) {

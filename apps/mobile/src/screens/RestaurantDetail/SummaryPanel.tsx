@@ -9,10 +9,10 @@ import { joinDetails } from '../../components/labels';
 import { SkeletonParagraph } from '../../components/SkeletonParagraph';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { formatTimestamp } from '../../domain/dates';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useRestaurant } from '../../hooks/restaurants';
 import { useSummaryGeneration } from '../../hooks/summary';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '../../theme';
 import { SummaryText } from './SummaryText';
 
@@ -121,6 +121,7 @@ interface TimestampLineProps {
 }
 
 function TimestampLine({ summaryAt, state, isStale }: TimestampLineProps) {
+  const { formatTimestamp } = useRelativeDates();
   const time = formatTimestamp(summaryAt);
   const hasFailed = state === 'failed';
   if (!hasFailed && (!isStale || state === 'generating')) {

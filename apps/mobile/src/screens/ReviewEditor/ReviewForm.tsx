@@ -33,7 +33,7 @@ export function ReviewForm({ session }: { session: EditorSession }) {
   });
   const { control } = form;
   const isEdit = session.target.kind === 'saved';
-  const [restaurant, setRestaurant] = useState<RestaurantListing | null>(null);
+  const [restaurant, setRestaurant] = useState<RestaurantListing | null>();
   const { anchors, scrollRef, contentRef, scrollToFirstError } = useErrorScrolling();
   const submission = useReviewSubmission(form, session, scrollToFirstError);
 

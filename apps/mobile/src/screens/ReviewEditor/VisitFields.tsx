@@ -8,9 +8,9 @@ import { Icon } from '../../components/Icon';
 import { kindLabels } from '../../components/labels';
 import { PressableArea } from '../../components/PressableArea';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { formatVisitDate } from '../../domain/dates';
 import { getDefaultMode } from '../../domain/editorSession';
 import { MODES, type RestaurantListing } from '../../domain/types';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import { createThemedStyles, radii, spacing, useIsLargeText } from '../../theme';
 import { FieldAnchor } from './FieldAnchor';
 import type { ReviewControl } from './reviewControl';
@@ -22,12 +22,14 @@ const MODE_BASIS_WIDTH = 165;
 
 interface VisitFieldsProps {
   control: ReviewControl;
-  restaurant: RestaurantListing | null;
+  /** Null for a new restaurant, and undefined while the name is being looked up. */
+  restaurant: RestaurantListing | null | undefined;
   isModeKnown: boolean;
 }
 
 /** The mode and the date. Until the mode is said or chosen, it follows the restaurant's kind. */
 export function VisitFields({ control, restaurant, isModeKnown }: VisitFieldsProps) {
+  const { formatVisitDate } = useRelativeDates();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
@@ -38,7 +40,7 @@ export function VisitFields({ control, restaurant, isModeKnown }: VisitFieldsPro
   const dateLabel = formatVisitDate(visitDate.field.value);
 
   useEffect(() => {
-    if (!isModeChosen && restaurant !== null && mode !== getDefaultMode(restaurant)) {
+    if (!isModeChosen && restaurant !== undefined && mode !== getDefaultMode(restaurant)) {
       setMode(getDefaultMode(restaurant));
     }
   }, [isModeChosen, restaurant, mode, setMode]);

@@ -6,9 +6,9 @@ import { HighlightedLabel } from '../../components/HighlightedLabel';
 import { formatCount, joinDetails, kindLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { ResultRow } from '../../components/ResultRow';
-import { formatVisitDate } from '../../domain/dates';
 import type { TextRange } from '../../domain/highlight';
 import type { RestaurantListing } from '../../domain/types';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import type { SearchResult } from './searchItems';
 
 const noteFieldLabels: Record<SearchResult<'notes'>['field'], string | null> = {
@@ -77,6 +77,7 @@ export function PersonResultRow({ person }: { person: SearchResult<'people'> }) 
 }
 
 export function NoteResultRow({ note }: { note: SearchResult<'notes'> }) {
+  const { formatVisitDate } = useRelativeDates();
   const navigation = useNavigation();
   const details = joinDetails([
     noteFieldLabels[note.field],

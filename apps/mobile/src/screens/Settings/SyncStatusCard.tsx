@@ -5,10 +5,10 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { TextButton } from '../../components/TextButton';
-import { formatTimestamp } from '../../domain/dates';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useSettings } from '../../hooks/settings';
 import { useCloudProvider, useRequestSync } from '../../hooks/sync';
+import { useRelativeDates } from '../../hooks/TodayProvider';
 import type { SyncStatus } from '../../sync/SyncStatus';
 import { radii, spacing, tones, useColors, useIsLargeText } from '../../theme';
 import { getUnavailableMessage } from './syncMessages';
@@ -37,6 +37,7 @@ interface SyncStatusCardProps {
 }
 
 export function SyncStatusCard({ status, onRequestAccess }: SyncStatusCardProps) {
+  const { formatTimestamp } = useRelativeDates();
   const provider = useCloudProvider();
   const lastSyncAt = useSettings().data?.lastSyncAt;
   const requestSync = useRequestSync();

@@ -4,9 +4,9 @@ import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text } from 're
 
 import { AppText } from '../../../components/AppText';
 import { STAR_VALUES } from '../../../components/StarRow';
-import { formatVisitDate } from '../../../domain/dates';
 import { computeMovingAverage } from '../../../domain/movingAverage';
 import type { RestaurantStatistics } from '../../../hooks/restaurants';
+import { useRelativeDates } from '../../../hooks/TodayProvider';
 import { fonts, spacing, useColors } from '../../../theme';
 
 const HEIGHT = 148;
@@ -52,6 +52,7 @@ function buildTrendPath(points: Point[]): string {
  * under a moving average, because a line through every rating would hide the trend.
  */
 export function RatingChart({ history }: { history: RestaurantStatistics['ratingHistory'] }) {
+  const { formatVisitDate } = useRelativeDates();
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const left = AXIS_WIDTH + PLOT_INSET;

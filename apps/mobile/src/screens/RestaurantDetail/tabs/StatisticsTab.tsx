@@ -5,9 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { formatCount, kindLabels, verdictLabels } from '../../../components/labels';
 import { VerdictBadge } from '../../../components/VerdictBadge';
-import { formatVisitDate } from '../../../domain/dates';
 import { MODES, VERDICTS, type RestaurantListing } from '../../../domain/types';
 import type { RestaurantStatistics } from '../../../hooks/restaurants';
+import { useRelativeDates } from '../../../hooks/TodayProvider';
 import { spacing } from '../../../theme';
 import { RatingBars } from './RatingBars';
 import { RatingChart } from './RatingChart';
@@ -52,6 +52,7 @@ interface StatisticsTabProps {
 }
 
 export function StatisticsTab({ restaurant, statistics }: StatisticsTabProps) {
+  const { formatVisitDate } = useRelativeDates();
   const { lastVisitDate, reviewCount } = restaurant;
   const { ratingHistory, ratingCounts, modeCounts, verdictCounts, firstVisitDate } = statistics;
   const entryCount = VERDICTS.reduce((sum, verdict) => sum + verdictCounts[verdict], 0);

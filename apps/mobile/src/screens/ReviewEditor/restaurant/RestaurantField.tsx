@@ -17,8 +17,8 @@ const SUGGESTION_COUNT = 3;
 
 interface RestaurantFieldProps {
   control: ReviewControl;
-  /** Receives the saved restaurant that the name refers to, or null for a new name. */
-  onMatchChange: (restaurant: RestaurantListing | null) => void;
+  /** Receives the saved restaurant, null for a new name, or undefined before the first lookup. */
+  onMatchChange: (restaurant: RestaurantListing | null | undefined) => void;
 }
 
 /** The name in the field is the value, so Save also accepts one that was typed and not picked. */
@@ -29,7 +29,7 @@ export function RestaurantField({ control, onMatchChange }: RestaurantFieldProps
   );
   const matchesQuery = useRestaurantMatches(field.value);
   const matches = matchesQuery.data;
-  const exactMatch = matches?.exactMatch ?? null;
+  const exactMatch = matches?.exactMatch;
 
   useEffect(() => onMatchChange(exactMatch), [onMatchChange, exactMatch]);
 
