@@ -1,7 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -12,8 +12,6 @@ configure({ asyncUtilTimeout: 15_000 });
 // FlashList and the tab bar would then update state outside `act`.
 afterEach(cleanupAsync);
 
-// Query results arrive between a test's steps, and React expects each update inside `act`.
-notifyManager.setNotifyFunction((notify) => act(notify));
 // react-query's five-minute cache timers must not keep Jest's process alive.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

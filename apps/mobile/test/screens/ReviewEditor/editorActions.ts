@@ -3,14 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { insertDraft, updateDraft } from '../../../src/database/drafts';
 import type { Draft, StructuredReview } from '../../../src/domain/types';
 import { renderApp, type TestDevice } from '../../support/renderApp';
+import { pressButton, typeText } from '../../support/userActions';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+export { pressButton, typeText };
 
 export function getOverallStar(name: string) {
   return within(screen.getByLabelText('Overall rating')).getByRole('radio', { name });
