@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme';
 import { DetailBar } from './DetailBar';
 import { ScreenLayout } from './ScreenLayout';
+import { ScreenList } from './ScreenList';
 
 const PAGE_TITLE_HEIGHT = 40;
 
@@ -22,7 +23,7 @@ export function ListScreenLayout<Item>({ title, ...listProps }: ListScreenLayout
       isScrollable={false}
       header={<DetailBar title={isPageTitleHidden ? title : undefined} />}
     >
-      <FlashList
+      <ScreenList
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={({ nativeEvent }) =>
           setIsPageTitleHidden(nativeEvent.contentOffset.y > PAGE_TITLE_HEIGHT)

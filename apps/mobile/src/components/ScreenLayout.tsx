@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
-import { Divider } from './Divider';
+import { ScrollEdgeDivider, ScrollEdgeProvider, useScrollEdgeProps } from './ScrollEdges';
 
 interface ScreenLayoutProps {
   children: ReactNode;
@@ -13,11 +13,14 @@ interface ScreenLayoutProps {
   header?: ReactNode;
   /** Fixed below the content, and above the keyboard while it is open. */
   footer?: ReactNode;
-  hasFooterDivider?: boolean;
-  /** Pass false when `children` is a virtualized list, which scrolls and pads itself. */
+  /** Pass false when `children` is a `ScreenList`, which scrolls and pads itself. */
   isScrollable?: boolean;
   scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   contentStyle?: StyleProp<ViewStyle>;
+}
+
+function ScreenScrollView(props: ComponentProps<typeof KeyboardAwareScrollView>) {
+  return <KeyboardAwareScrollView {...props} {...useScrollEdgeProps()} />;
 }
 
 /** The frame of every screen. It handles the safe area, the keyboard and scrolling. */
@@ -25,7 +28,6 @@ export function ScreenLayout({
   children,
   header,
   footer,
-  hasFooterDivider = false,
   isScrollable = true,
   scrollRef,
   contentStyle,
@@ -40,38 +42,41 @@ export function ScreenLayout({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {header}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={(hasFooter ? footerHeight : 0) + spacing.xl}
-          keyboardShouldPersistTaps="handled"
-          style={styles.body}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset) },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.body}>{children}</View>
-      )}
-      {hasFooter && (
-        <KeyboardStickyView
-          offset={{ opened: tabBarHeight ?? bottomInset }}
-          style={[styles.footerBackground, { paddingBottom: bottomInset }]}
-        >
-          {hasFooterDivider && <Divider />}
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footer}
+      <ScrollEdgeProvider>
+        {header}
+        <ScrollEdgeDivider edge="top" />
+        {isScrollable ? (
+          <ScreenScrollView
+            ref={scrollRef}
+            bottomOffset={(hasFooter ? footerHeight : 0) + spacing.xl}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: spacing.xl + (hasFooter ? 0 : bottomInset) },
+              contentStyle,
+            ]}
           >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+            {children}
+          </ScreenScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {hasFooter && (
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? bottomInset }}
+            style={[styles.footerBackground, { paddingBottom: bottomInset }]}
+          >
+            <ScrollEdgeDivider edge="bottom" />
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={styles.footer}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </ScrollEdgeProvider>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { PageHeader } from '../../components/PageHeader';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScrollEdgeDivider } from '../../components/ScrollEdges';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { AdvisorContext } from '../../database/advisor';
 import type { AdvisorMessage } from '../../domain/types';
@@ -104,6 +105,7 @@ export function AdvisorChat({ context, messages }: AdvisorChatProps) {
         ) : (
           <WelcomeView footer={footer} />
         )}
+        <ScrollEdgeDivider edge="bottom" />
         {!canAsk && (
           <View style={styles.banner}>
             {hasReviews ? (

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ScreenList } from '../../components/ScreenList';
 import type { AdvisorMessage } from '../../domain/types';
 import type { UnansweredQuestion } from '../../hooks/advisorQuestion';
 import { spacing } from '../../theme';
@@ -59,7 +60,7 @@ export function MessageList({ items, canRetry, onRetry, footer }: MessageListPro
 
   return (
     <View style={styles.list} onLayout={handleLayout}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { AppText } from '../../components/AppText';
 import { Illustration } from '../../components/Illustration';
+import { useScrollEdgeProps } from '../../components/ScrollEdges';
 import { spacing, useIsLargeText } from '../../theme';
 
 const MIN_ILLUSTRATED_HEIGHT = 720;
@@ -11,8 +12,10 @@ const MIN_ILLUSTRATED_HEIGHT = 720;
 export function WelcomeView({ footer }: { footer: ReactNode }) {
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
+  const edgeProps = useScrollEdgeProps();
   return (
     <ScrollView
+      {...edgeProps}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

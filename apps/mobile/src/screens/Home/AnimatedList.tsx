@@ -1,8 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { createContext, use, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import { ScreenList } from '../../components/ScreenList';
 
 const SCROLL_IDLE_MS = 200;
 const ENTER_ANIMATION = FadeIn.duration(220);
@@ -56,7 +58,7 @@ export function AnimatedList<Item>({ data, scrollResetKey, ...props }: AnimatedL
 
   return (
     <IsScrollingContext value={isScrolling}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={renderedData}
         CellRendererComponent={AnimatedCell}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PageIntroduction } from '../../components/PageIntroduction';
+import { useScrollEdgeProps } from '../../components/ScrollEdges';
 import { spacing, useIsLargeText } from '../../theme';
 import { IconDisc } from './IllustrationParts';
 import type { OnboardingCard } from './onboardingCards';
@@ -21,9 +22,13 @@ export function OnboardingPage({ card, isCurrent, children }: OnboardingPageProp
   const { width, height, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const isShort = height < MIN_FULL_LAYOUT_HEIGHT;
+  const edgeProps = useScrollEdgeProps(isCurrent);
   return (
     <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
-      <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
+      <ScrollView
+        {...edgeProps}
+        contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+      >
         {!isLargeText && <Illustration isCompact={height / fontScale < MIN_FULL_LAYOUT_HEIGHT} />}
         {isLargeText && !isShort && <IconDisc icon={icon} />}
         <View style={styles.text}>

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { QueryFallback } from '../../components/QueryFallback';
 import { ReviewRow } from '../../components/ReviewRow';
+import { ScreenList } from '../../components/ScreenList';
 import type { RestaurantListing } from '../../domain/types';
 import { spacing } from '../../theme';
 import { DetailTabBar, type DetailTab } from './DetailTabBar';
@@ -107,7 +108,7 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
 
   return (
     <>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={[...LEADING_ITEMS, ...items]}
         keyExtractor={(item) => `${item.type} ${item.key ?? ''}`}

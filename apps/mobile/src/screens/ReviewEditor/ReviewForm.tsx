@@ -40,7 +40,6 @@ export function ReviewForm({ session }: { session: EditorSession }) {
   return (
     <ScreenLayout
       scrollRef={scrollRef}
-      hasFooterDivider
       header={
         <NavigationBar
           title={isEdit ? 'Edit review' : 'New review'}

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../components/labels';
 import { RestaurantDishRow } from '../../components/RestaurantDishRow';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../theme';
@@ -68,7 +69,7 @@ export function ResultList({ items, searchedText, onShowMore }: ResultListProps)
   }
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       data={items}
       keyExtractor={getItemKey}
