@@ -13,9 +13,16 @@ interface MonogramTileProps {
   isRound?: boolean;
 }
 
+/** A 32-bit polynomial hash, in which the position of each letter counts. */
+function hashText(text: string): number {
+  return [...text].reduce(
+    (hash, letter) => (hash * 31 + (letter.codePointAt(0) ?? 0)) % 2 ** 32,
+    0,
+  );
+}
+
 function getShades(nameKey: string) {
-  const codePointSum = [...nameKey].reduce((sum, letter) => sum + (letter.codePointAt(0) ?? 0), 0);
-  return monogramShades[codePointSum % monogramShades.length] ?? monogramShades[0];
+  return monogramShades[hashText(nameKey) % monogramShades.length] ?? monogramShades[0];
 }
 
 export function MonogramTile({
@@ -25,11 +32,10 @@ export function MonogramTile({
   isRound = false,
 }: MonogramTileProps) {
   const colors = useColors();
-  const isDark = useThemeScheme() === 'dark';
+  const scheme = useThemeScheme();
   const nameKey = buildNameKey(name);
   const [initial = ''] = nameKey.replace(/^the /, '');
-  const { pale, deep } = getShades(nameKey);
-  const [fill, text] = isDark ? [deep, pale] : [pale, deep];
+  const { fill, text } = getShades(nameKey)[scheme];
   return (
     <View
       aria-hidden

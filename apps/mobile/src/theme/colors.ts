@@ -88,13 +88,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** Pairs of a pale and a deep shade. The light scheme fills with the pale one; the dark swaps. */
+/** The fill and the letter colour of a monogram tile, in nine hues. */
 export const monogramShades = [
-  { pale: '#E0EAFF', deep: '#1E3A8A' },
-  { pale: '#FFE8D9', deep: '#7C2D12' },
-  { pale: '#DCF5EA', deep: '#0B4F3A' },
-  { pale: '#F1E4FF', deep: '#4C1D7A' },
-  { pale: '#FFF1C7', deep: '#5F4300' },
-  { pale: '#FFE1EC', deep: '#7A1A3F' },
-  { pale: '#D8F3F8', deep: '#0E4A5A' },
+  { light: { fill: '#D8F3F8', text: '#0E4A5A' }, dark: { fill: '#10353F', text: '#8EDDF0' } },
+  { light: { fill: '#FFF1C7', text: '#5F4300' }, dark: { fill: '#3A3110', text: '#F7DB78' } },
+  { light: { fill: '#FBE2FA', text: '#70196F' }, dark: { fill: '#3E1B3F', text: '#F2AEF0' } },
+  { light: { fill: '#E0EAFF', text: '#1E3A8A' }, dark: { fill: '#1B2A52', text: '#A9C2FF' } },
+  { light: { fill: '#FFE8D9', text: '#7C2D12' }, dark: { fill: '#432514', text: '#FFB98F' } },
+  { light: { fill: '#EBE4FF', text: '#44238A' }, dark: { fill: '#2E2252', text: '#C9B6FF' } },
+  { light: { fill: '#FFE1EC', text: '#7A1A3F' }, dark: { fill: '#451A2C', text: '#FFABC9' } },
+  { light: { fill: '#DCF5EA', text: '#0B4F3A' }, dark: { fill: '#11372B', text: '#8BE3BF' } },
+  { light: { fill: '#EAF5CF', text: '#3C5210' }, dark: { fill: '#2A3512', text: '#C6E384' } },
 ] as const;
