@@ -46,6 +46,31 @@ textarea {
   field-sizing: content;
 }
 
+/* React Native Web draws a small switch with a teal thumb, and sizes it with inline styles. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  /* The track. */
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  /* The thumb. */
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    inset-inline-start: 0 !important;
+    background-color: white !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    translate: 20px;
+  }
+}
+
 dialog {
   width: 270px;
   padding: 20px;

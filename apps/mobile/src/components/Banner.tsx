@@ -1,6 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing, tones, useColors, type Tone } from '../theme';
+import {
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  tones,
+  useColors,
+  useIsLargeText,
+  type Tone,
+} from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -17,13 +25,14 @@ interface BannerProps {
 /** A one-sentence status, announced to screen readers. With `onPress` it is a button. */
 export function Banner({ message, icon, tone = 'primary', onPress }: BannerProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { fill, text } = tones[tone];
   const style = [styles.banner, { backgroundColor: colors[fill] }];
   useAnnouncement(message);
 
   const content = (
     <>
-      <Icon name={icon} size={15} color={text} />
+      {!isLargeText && <Icon name={icon} size={15} color={text} />}
       <AppText preset="captionStrong" color={text} style={styles.message}>
         {message}
       </AppText>

@@ -39,7 +39,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
           style={styles.sheet}
         >
           <View style={styles.header}>
-            <AppText role="heading" preset="rowTitle" numberOfLines={2} style={styles.title}>
+            <AppText role="heading" preset="heading" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
@@ -70,7 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },

@@ -8,6 +8,8 @@ import type { IconName } from './icons';
 const WIDTH = 208;
 const HEIGHT = 148;
 const SPARKLE_PATH = 'M0 -8Q1 -1 8 0Q1 1 0 8Q-1 1 -8 0Q-1 -1 0 -8Z';
+/** The tones of empty and successful states. A failure or a deletion has no sparkles. */
+const SPARKLE_TONES: Tone[] = ['primary', 'ai', 'liked'];
 
 interface IllustrationProps {
   icon: IconName;
@@ -30,8 +32,12 @@ export function Illustration({ icon, tone = 'primary' }: IllustrationProps) {
           <Path d="M22 40v17a8 8 0 0 0 16 0V40M30 40v70" fill="none" />
           <Path d="M182 110V39c-10 6-13 22-12 39h12" fill={colors.background} />
         </G>
-        <Path d={SPARKLE_PATH} transform="translate(152 15) scale(1.4)" fill={colors.star} />
-        <Path d={SPARKLE_PATH} transform="translate(52 133)" fill={colors.star} />
+        {SPARKLE_TONES.includes(tone) && (
+          <G fill={colors.star}>
+            <Path d={SPARKLE_PATH} transform="translate(152 15) scale(1.4)" />
+            <Path d={SPARKLE_PATH} transform="translate(52 133)" />
+          </G>
+        )}
       </Svg>
       <Icon name={icon} size={32} color={tones[tone].text} maxScale={1} />
     </View>

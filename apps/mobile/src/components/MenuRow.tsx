@@ -72,11 +72,10 @@ export function MenuRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   iconTile: {
     width: 36,

@@ -40,9 +40,7 @@ export function NavigationBar({ title, leading, trailing }: NavigationBarProps) 
           {title}
         </AppText>
       )}
-      {(trailing !== undefined || sideStyle === styles.equalSide) && (
-        <View style={[sideStyle, styles.trailingSide]}>{trailing}</View>
-      )}
+      <View style={[sideStyle, styles.trailingSide]}>{trailing}</View>
     </View>
   );
 }

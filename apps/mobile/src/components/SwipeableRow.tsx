@@ -57,6 +57,7 @@ export function SwipeableRow({ actions, resetKey, children }: SwipeableRowProps)
             // Gesture Handler's native button ignores `aria-label`.
             accessibilityLabel={label}
             disabled={!isOpen}
+            tabIndex={isOpen ? 0 : -1}
             onPress={() => {
               row.close();
               onPress();
@@ -91,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.background },
   actions: { flexDirection: 'row' },
   action: {
-    width: 88,
+    width: 96,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

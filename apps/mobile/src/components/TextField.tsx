@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, spacing } from '../theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '../theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
@@ -10,8 +10,10 @@ interface TextFieldProps extends AppTextInputProps {
 }
 
 /** A form field: a visible label, the input and its error. */
-export function TextField({ label, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, placeholder, style, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
+  // A placeholder does not wrap in a single-line input, and the label already names the field.
+  const showsPlaceholder = !useIsLargeText() || inputProps.multiline;
   return (
     <View style={styles.field}>
       <AppText aria-hidden preset="captionStrong" color="textSecondary">
@@ -19,6 +21,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
       </AppText>
       <AppTextInput
         label={label}
+        placeholder={showsPlaceholder ? placeholder : undefined}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         style={[styles.input, Boolean(error) && styles.invalidInput, style]}
         {...inputProps}

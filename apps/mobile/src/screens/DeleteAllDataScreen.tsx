@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { BarButton, NavigationBar } from '../components/NavigationBar';
+import { DetailBar } from '../components/DetailBar';
+import { PageIntroduction } from '../components/PageIntroduction';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
 import { TextField } from '../components/TextField';
@@ -41,11 +41,7 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
 
   return (
     <ScreenLayout
-      header={
-        <NavigationBar
-          leading={<BarButton isBack label="Settings" onPress={() => navigation.goBack()} />}
-        />
-      }
+      header={<DetailBar />}
       footer={
         <Button
           variant="destructive"
@@ -57,12 +53,10 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
       }
       contentStyle={styles.content}
     >
-      <AppText role="heading" preset="pageTitle">
-        Delete all data
-      </AppText>
-      <AppText color="textSecondary">
-        This can’t be undone. To keep a copy, export your reviews first.
-      </AppText>
+      <PageIntroduction
+        title="Delete all data"
+        message="This can’t be undone. To keep a copy, export your reviews first."
+      />
       <DeletionScopeCard isSyncEnabled={isSyncEnabled} />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
@@ -81,5 +75,5 @@ export function DeleteAllDataScreen({ navigation }: StackScreenProps<'DeleteAllD
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: 0 },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { BarButton, NavigationBar } from '../components/NavigationBar';
+import { DetailBar } from '../components/DetailBar';
+import { PageIntroduction } from '../components/PageIntroduction';
 import { QueryFallback } from '../components/QueryFallback';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
@@ -25,7 +25,7 @@ export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
         <StateView
           icon="check"
           title="No drafts waiting"
-          message="A voice note stays here until you save it as a review."
+          message="Voice notes wait here until you save them as reviews."
         >
           <Button
             label="Record a meal"
@@ -37,9 +37,10 @@ export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
     }
     return (
       <>
-        <AppText preset="caption" color="textSecondary">
-          Voice notes stay here until you save or delete them.
-        </AppText>
+        <PageIntroduction
+          title="Drafts"
+          message="Voice notes stay here until you save or delete them."
+        />
         {drafts.map((draft) => (
           <Animated.View key={draft.id} entering={FadeIn} layout={LinearTransition}>
             <DraftCard draft={draft} />
@@ -50,20 +51,12 @@ export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
   }
 
   return (
-    <ScreenLayout
-      header={
-        <NavigationBar
-          title="Drafts"
-          leading={<BarButton label="Back" isBack onPress={() => navigation.goBack()} />}
-        />
-      }
-      contentStyle={styles.content}
-    >
+    <ScreenLayout header={<DetailBar />} contentStyle={styles.content}>
       {renderContent()}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
+  content: { gap: spacing.md, paddingTop: 0 },
 });

@@ -24,19 +24,15 @@ export function RestaurantForm({ restaurant }: { restaurant: RestaurantListing |
   return (
     <ScreenLayout
       header={
-        <NavigationBar leading={<BarButton label="Cancel" onPress={() => navigation.goBack()} />} />
+        <NavigationBar
+          title={restaurant ? 'Edit restaurant' : 'New restaurant'}
+          leading={<BarButton label="Cancel" onPress={() => navigation.goBack()} />}
+        />
       }
       footer={<Button label="Save" isBusy={isSaving} onPress={submitForm} />}
       contentStyle={styles.content}
     >
-      <AppText role="heading" preset="pageTitle">
-        {restaurant ? 'Edit restaurant' : 'New restaurant'}
-      </AppText>
-      {!restaurant && (
-        <AppText color="textSecondary" style={styles.introduction}>
-          Save it now, review it later.
-        </AppText>
-      )}
+      {!restaurant && <AppText color="textSecondary">Save it now, review it later.</AppText>}
       <TextField
         ref={name.field.ref}
         label="Name"
@@ -66,6 +62,5 @@ export function RestaurantForm({ restaurant }: { restaurant: RestaurantListing |
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xs },
-  introduction: { marginTop: -spacing.sm },
+  content: { gap: spacing.lg },
 });

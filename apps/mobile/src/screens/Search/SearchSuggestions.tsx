@@ -52,7 +52,7 @@ export function SearchSuggestions({ onSearch }: { onSearch: (text: string) => vo
             key={personKey}
             label={name}
             icon="person"
-            iconColor="primary"
+            iconColor="iconMuted"
             onPress={() => navigation.navigate('Person', { personKey })}
           />
         ))}

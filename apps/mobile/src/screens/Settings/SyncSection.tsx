@@ -11,6 +11,7 @@ import {
   useSyncStatus,
 } from '../../hooks/sync';
 import { spacing } from '../../theme';
+import { SettingErrorBanner } from './SettingErrorBanner';
 import { cloudNames } from './syncMessages';
 import { SyncStatusCard } from './SyncStatusCard';
 
@@ -32,9 +33,7 @@ export function SyncSection() {
         onChange={(isOn) => setSyncEnabled.mutate(isOn)}
       />
       <View style={styles.details}>
-        {setSyncEnabled.isError && (
-          <Banner tone="error" icon="warning" message="Couldn’t change this setting. Try again." />
-        )}
+        {setSyncEnabled.isError && <SettingErrorBanner />}
         {isDeleteAllPending && (
           <Banner
             tone="neutral"

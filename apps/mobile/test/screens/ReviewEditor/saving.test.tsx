@@ -132,7 +132,7 @@ describe('the restaurant', () => {
     await openValidEditor(device);
     await pressButton(/^Add “Harbour Grill”/);
     await pressButton('Add area and type');
-    await typeText('Area', 'Docks');
+    await typeText('Area (optional)', 'Docks');
     fireEvent.press(screen.getByRole('radio', { name: 'Both' }));
 
     await saveAndLeave();

@@ -44,7 +44,7 @@ export function NoDishesNote() {
 export function LatestReviewsHeading({ onShowAll }: { onShowAll: () => void }) {
   return (
     <View style={styles.reviewsHeading}>
-      <AppText role="heading" preset="heading">
+      <AppText role="heading" preset="rowTitle">
         Latest reviews
       </AppText>
       <TextButton label="See all" accessibilityLabel="See all reviews" onPress={onShowAll} />

@@ -68,7 +68,12 @@ export function DishDetailFields({
           color="errorText"
           onPress={onRemove}
         />
-        <TextButton label="Done" accessibilityLabel="Done with this dish" onPress={onDone} />
+        <TextButton
+          label="Done"
+          accessibilityLabel="Done with this dish"
+          onPress={onDone}
+          style={styles.doneButton}
+        />
       </View>
     </View>
   );
@@ -84,6 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  doneButton: { justifyContent: 'flex-end' },
   splitRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

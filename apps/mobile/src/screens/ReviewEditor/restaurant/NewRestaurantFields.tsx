@@ -23,8 +23,8 @@ export function NewRestaurantFields({ control }: { control: ReviewControl }) {
       <ReviewTextField
         control={control}
         name="restaurantArea"
-        label="Area"
-        placeholder="Optional"
+        label="Area (optional)"
+        placeholder="Neighbourhood"
         autoCapitalize="words"
       />
       <KindSelector value={kind.value ?? mode} onChange={kind.onChange} />

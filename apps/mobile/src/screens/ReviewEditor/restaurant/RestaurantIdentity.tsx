@@ -13,16 +13,15 @@ export function describeSavedRestaurant({ area, closed }: RestaurantListing): st
 interface RestaurantIdentityProps {
   name: string;
   caption: string;
-  isSmall?: boolean;
 }
 
-export function RestaurantIdentity({ name, caption, isSmall = false }: RestaurantIdentityProps) {
+export function RestaurantIdentity({ name, caption }: RestaurantIdentityProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {!isLargeText && <MonogramTile name={name} isSmall={isSmall} />}
+      {!isLargeText && <MonogramTile name={name} />}
       <View style={styles.text}>
-        <AppText preset={isSmall ? 'bodyStrong' : 'rowTitle'}>{name}</AppText>
+        <AppText preset="rowTitle">{name}</AppText>
         <AppText preset="caption" color="textSecondary">
           {caption}
         </AppText>

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MenuRow } from '../../../components/MenuRow';
-import { PressableArea } from '../../../components/PressableArea';
+import { MonogramTile } from '../../../components/MonogramTile';
+import { ResultRow } from '../../../components/ResultRow';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import type { RestaurantListing } from '../../../domain/types';
 import { useRecentRestaurants, type RestaurantMatches } from '../../../hooks/restaurants';
 import { spacing } from '../../../theme';
 import { RestaurantChips } from './RestaurantChips';
-import { describeSavedRestaurant, RestaurantIdentity } from './RestaurantIdentity';
+import { describeSavedRestaurant } from './RestaurantIdentity';
 
 const RECENT_COUNT = 6;
 const MATCH_COUNT = 4;
@@ -34,14 +35,14 @@ export function RestaurantPicker({
   function renderMatch(restaurant: RestaurantListing) {
     const caption = describeSavedRestaurant(restaurant);
     return (
-      <PressableArea
+      <ResultRow
         key={restaurant.id}
-        label={`${restaurant.name}, ${caption}`}
+        labelParts={[restaurant.name, caption]}
+        title={restaurant.name}
+        caption={caption}
+        leading={<MonogramTile name={restaurant.name} isSmall isMuted={restaurant.closed} />}
         onPress={() => onChoose(restaurant.name)}
-        style={styles.match}
-      >
-        <RestaurantIdentity name={restaurant.name} caption={caption} isSmall />
-      </PressableArea>
+      />
     );
   }
 
@@ -84,5 +85,4 @@ export function RestaurantPicker({
 const styles = StyleSheet.create({
   heading: { marginBottom: spacing.sm },
   matches: { marginTop: spacing.xs },
-  match: { paddingVertical: spacing.sm },
 });
