@@ -7,6 +7,11 @@ import type { components, paths } from './generated/schema';
 
 type Schemas = components['schemas'];
 
+/** React Native's FormData accepts an `UploadPart`, but the DOM's type, which tests use, does not. */
+interface UploadForm {
+  append(name: string, value: string | UploadPart): void;
+}
+
 const JSON_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -66,9 +71,9 @@ export function createApiClient(baseUrl: string) {
 
   return {
     transcribeAudio(audio: UploadPart, vocabulary: readonly string[], signal?: AbortSignal) {
-      const form = new FormData();
+      const form: UploadForm = new FormData();
       vocabulary.forEach((name) => form.append('vocabulary', name));
-      form.append('audio', audio as Blob);
+      form.append('audio', audio);
       return postRequest('/transcribe', form, transcribeSchema, signal);
     },
     structureTranscript(request: Schemas['StructureRequest'], signal?: AbortSignal) {

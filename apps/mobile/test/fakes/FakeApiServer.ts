@@ -38,9 +38,9 @@ export class FakeApiServer {
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
     this.requests.push({ route, body, config });
 
-    const abortRejection = new Promise<never>((_, reject) =>
-      config.signal?.addEventListener?.('abort', () => reject(new CanceledError())),
-    );
+    const abortRejection = new Promise<never>((_, reject) => {
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+    });
     const handler = this.handlers.get(route);
     const reply: FakeReply = await Promise.race([
       handler?.() ?? { status: 200, body: cannedResponses[route] },
