@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createThemedStyles, spacing, useIsLargeText, type TextPreset } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { joinLabelParts } from './labels';
 import { PressableArea } from './PressableArea';
 
 const TILE_SIZE = 36;
@@ -38,7 +39,7 @@ export function ResultRow({
   return (
     <View>
       <PressableArea
-        label={labelParts.filter(Boolean).join(', ')}
+        label={joinLabelParts(labelParts)}
         onPress={onPress}
         style={[styles.row, showsTile && styles.indentedRow]}
       >

@@ -8,7 +8,7 @@ import { createThemedStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { describeDishBadges, DishBadges } from './DishBadges';
 import { Icon } from './Icon';
-import { formatCount, joinDetails, kindLabels } from './labels';
+import { formatCount, joinDetails, joinLabelParts, kindLabels } from './labels';
 import { PressableArea } from './PressableArea';
 import { StarRow } from './StarRow';
 
@@ -44,7 +44,7 @@ export const ReviewRow = memo(function ReviewRow({
 
   return (
     <PressableArea
-      label={labelParts.filter(Boolean).join(', ')}
+      label={joinLabelParts(labelParts)}
       onPress={() => navigation.navigate('ReviewDetail', { reviewId: review.id })}
       style={styles.row}
     >

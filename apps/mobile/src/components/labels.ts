@@ -13,12 +13,26 @@ export const kindLabels: Record<RestaurantKind, string> = {
   both: 'Both',
 };
 
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Formats a mean rating to one decimal: "4.0". */
+export function formatRating(rating: number): string {
+  return rating.toFixed(1);
+}
+
 /** Formats a count with its noun: "1 review", "1,204 reviews". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that are present with a middle dot, which never starts a line: "Dine-in · Old Town". */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join('\u00A0· ');
+}
+
+/** Joins the parts that are present into one accessibility label. */
+export function joinLabelParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(', ');
 }

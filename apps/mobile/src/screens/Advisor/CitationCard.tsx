@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { joinDetails } from '../../components/labels';
+import { formatRating, joinDetails } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
 import type { RestaurantListing } from '../../domain/types';
@@ -24,7 +24,10 @@ export function CitationCard({ restaurant, onPress }: CitationCardProps) {
   const visit = lastVisitDate
     ? `last visit ${formatInlineDate(lastVisitDate).replaceAll(' ', '\u00A0')}`
     : 'No reviews';
-  const details = joinDetails([averageRating?.toFixed(1), closed ? 'Closed' : visit]);
+  const details = joinDetails([
+    averageRating !== null && formatRating(averageRating),
+    closed ? 'Closed' : visit,
+  ]);
   return (
     <View>
       <PressableArea

@@ -1,6 +1,6 @@
 import { ChipRow } from '../../components/ChipRow';
 import { ChoiceChip } from '../../components/ChoiceChip';
-import { kindLabels } from '../../components/labels';
+import { formatNumber, kindLabels } from '../../components/labels';
 import { MODES, type HomeView } from '../../domain/types';
 import type { RestaurantCounts } from '../../hooks/restaurants';
 import { useUpdateSettings } from '../../hooks/settings';
@@ -15,7 +15,7 @@ export function FilterChips({ view, counts }: { view: HomeView; counts: Restaura
       {FILTERS.map((homeFilter) => (
         <ChoiceChip
           key={homeFilter}
-          label={`${filterLabels[homeFilter]} ${counts[homeFilter].toLocaleString('en-US')}`}
+          label={`${filterLabels[homeFilter]} ${formatNumber(counts[homeFilter])}`}
           isSelected={homeFilter === view.homeFilter}
           onPress={() => updateSettings.mutate({ homeFilter })}
         />

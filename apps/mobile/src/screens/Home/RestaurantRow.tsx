@@ -7,7 +7,7 @@ import { Badge } from '../../components/Badge';
 import { describeDishBadges, DishBadges } from '../../components/DishBadges';
 import { Divider } from '../../components/Divider';
 import { KindCaption } from '../../components/KindCaption';
-import { joinDetails, kindLabels } from '../../components/labels';
+import { formatRating, joinDetails, joinLabelParts, kindLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { PressableArea } from '../../components/PressableArea';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -44,7 +44,7 @@ export const RestaurantRow = memo(function RestaurantRow({
   const labelParts = [
     name,
     closed && 'Closed',
-    averageRating?.toFixed(1),
+    averageRating !== null && formatRating(averageRating),
     details,
     ...describeDishBadges(topDishes),
   ];
@@ -75,7 +75,7 @@ export const RestaurantRow = memo(function RestaurantRow({
         {(isOpen) => (
           <>
             <PressableArea
-              label={labelParts.filter(Boolean).join(', ')}
+              label={joinLabelParts(labelParts)}
               aria-hidden={isOpen}
               tabIndex={isOpen ? -1 : 0}
               onPress={isOpen ? undefined : () => actions.openRestaurant(restaurant)}

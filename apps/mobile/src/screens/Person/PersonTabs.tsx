@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { verdictLabels } from '../../components/labels';
+import { formatNumber, verdictLabels } from '../../components/labels';
 import { PressableArea } from '../../components/PressableArea';
 import { VERDICTS } from '../../domain/types';
 import type { PersonDetail } from '../../hooks/people';
@@ -24,7 +24,7 @@ function CountTile({ tab, count, isSelected, onPress }: CountTileProps) {
   const isLargeText = useIsLargeText();
   const isReviews = tab === 'reviews';
   const title = isReviews ? 'Reviews' : verdictLabels[tab];
-  const countText = count.toLocaleString('en-US');
+  const countText = formatNumber(count);
   const tone = tones[isReviews ? 'primary' : tab];
   return (
     <PressableArea

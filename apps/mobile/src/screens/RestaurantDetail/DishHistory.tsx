@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { DishEntryRow } from '../../components/DishEntryRow';
-import { joinDetails, verdictLabels } from '../../components/labels';
+import { joinDetails, joinLabelParts, verdictLabels } from '../../components/labels';
 import { PressableArea } from '../../components/PressableArea';
 import { QueryFallback } from '../../components/QueryFallback';
 import type { DishSummary, Review } from '../../domain/types';
@@ -37,7 +37,7 @@ export function DishHistory({ reviewsQuery, dish, onRename, onLeave }: DishHisto
       entry && (
         <PressableArea
           key={review.id}
-          label={[title, entry.note, verdictLabels[entry.verdict]].filter(Boolean).join(', ')}
+          label={joinLabelParts([title, entry.note, verdictLabels[entry.verdict]])}
           onPress={() => {
             onLeave();
             navigation.navigate('ReviewDetail', { reviewId: review.id });

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { getNamePreset } from '../../components/getNamePreset';
 import { KindCaption } from '../../components/KindCaption';
-import { formatCount, joinDetails, kindLabels } from '../../components/labels';
+import { formatCount, formatRating, joinDetails, kindLabels } from '../../components/labels';
 import { StarRow } from '../../components/StarRow';
 import type { RestaurantListing } from '../../domain/types';
 import { spacing, useIsLargeText } from '../../theme';
@@ -36,10 +36,10 @@ export function RestaurantHeader({ restaurant }: { restaurant: RestaurantListing
         <View
           accessible
           role="img"
-          aria-label={`Average rating ${averageRating.toFixed(1)} out of 5`}
+          aria-label={`Average rating ${formatRating(averageRating)} out of 5`}
           style={isLargeText ? styles.inlineRating : styles.rating}
         >
-          <AppText preset="pageTitle">{averageRating.toFixed(1)}</AppText>
+          <AppText preset="pageTitle">{formatRating(averageRating)}</AppText>
           <StarRow rating={averageRating} size={13} isDecorative />
         </View>
       )}

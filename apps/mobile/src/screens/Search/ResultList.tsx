@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatCount } from '../../components/labels';
+import { formatCount, formatNumber } from '../../components/labels';
 import { RestaurantDishRow } from '../../components/RestaurantDishRow';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -38,7 +38,7 @@ export function ResultList({ items, searchedText, onShowMore }: ResultListProps)
       case 'heading':
         return (
           <SectionHeading style={styles.heading}>
-            {groupLabels[item.group].title} · {item.count.toLocaleString('en-US')}
+            {groupLabels[item.group].title} · {formatNumber(item.count)}
           </SectionHeading>
         );
       case 'showMore':

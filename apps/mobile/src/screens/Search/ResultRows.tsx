@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AverageRatingLabel } from '../../components/AverageRatingLabel';
 import { Badge } from '../../components/Badge';
 import { HighlightedLabel } from '../../components/HighlightedLabel';
-import { formatCount, joinDetails, kindLabels } from '../../components/labels';
+import { formatCount, formatRating, joinDetails, kindLabels } from '../../components/labels';
 import { MonogramTile } from '../../components/MonogramTile';
 import { ResultRow } from '../../components/ResultRow';
 import type { TextRange } from '../../domain/highlight';
@@ -38,7 +38,7 @@ export function RestaurantResultRow({
         name,
         joinDetails([kindLabels[kind], area]),
         closed && 'Closed',
-        isRated && `${averageRating.toFixed(1)} stars`,
+        isRated && `${formatRating(averageRating)} stars`,
       ]}
       title={<HighlightedLabel text={name} ranges={nameRanges} />}
       caption={

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
-import { joinDetails, verdictLabels } from '../../../components/labels';
+import {
+  formatRating,
+  joinDetails,
+  joinLabelParts,
+  verdictLabels,
+} from '../../../components/labels';
 import { PressableArea } from '../../../components/PressableArea';
 import { VERDICTS, type DishSummary } from '../../../domain/types';
 import { spacing, useIsLargeText } from '../../../theme';
@@ -15,7 +20,7 @@ export function describeDish({ verdictCounts, meanRating }: DishSummary): string
     ...VERDICTS.filter((verdict) => verdictCounts[verdict] > 0).map(
       (verdict) => `${verdictLabels[verdict]} ${verdictCounts[verdict]}`,
     ),
-    meanRating !== null && `${meanRating.toFixed(1)} stars`,
+    meanRating !== null && `${formatRating(meanRating)} stars`,
   ]);
 }
 
@@ -30,7 +35,7 @@ export const DishRow = memo(function DishRow({ dish, onOpen }: DishRowProps) {
   return (
     <>
       <PressableArea
-        label={[dish.name, details, dish.lastNote].filter(Boolean).join(', ')}
+        label={joinLabelParts([dish.name, details, dish.lastNote])}
         onPress={() => onOpen(dish.nameKey)}
         style={[styles.row, !isLargeText && styles.inlineRow]}
       >
