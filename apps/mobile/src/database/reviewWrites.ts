@@ -1,13 +1,13 @@
 import { v5 as deriveUuid } from 'uuid';
 
-import { mergeDuplicateDishes, type NewDishEntry } from '../domain/dishes';
-import { buildNameKey } from '../domain/nameKey';
+import { mergeDuplicateDishes } from '../domain/dishes';
 import type { Review } from '../domain/types';
-import { dishNameSchema, reviewSchema, type ReviewValues } from '../domain/validation';
+import { reviewSchema, type ReviewValues } from '../domain/validation';
+import { replaceDishes } from './dishWrites';
 import { deleteDraft } from './drafts';
 import { insertRows } from './jsonRows';
 import { resolveRestaurant } from './restaurantWrites';
-import { getReview, listReviews } from './reviewQueries';
+import { getReview } from './reviewQueries';
 import { runNotebookTransaction } from './runNotebookTransaction';
 import type { Database } from './schema';
 import { writeReviewTombstone } from './tombstones';
@@ -26,20 +26,8 @@ export interface SaveReviewRequest {
   unsavedInputKey?: string;
 }
 
-export interface RenameDishRequest {
-  restaurantId: string;
-  nameKey: string;
-  newName: string;
-}
-
 function findReviewRow(transaction: Database, reviewId: string) {
   return transaction.selectFrom('review').selectAll().where('id', '=', reviewId).executeTakeFirst();
-}
-
-async function replaceDishes(transaction: Database, reviewId: string, dishes: NewDishEntry[]) {
-  await transaction.deleteFrom('dishEntry').where('reviewId', '=', reviewId).execute();
-  const rows = dishes.map((dish, position) => ({ reviewId, position, ...dish }));
-  await insertRows(transaction, 'dishEntry', rows);
 }
 
 /** An edit whose row is purged gets another id, because sync keeps the old one as deleted. */
@@ -118,27 +106,5 @@ export function deleteReview(database: Database, reviewId: string): Promise<stri
     await writeReviewTombstone(transaction, reviewId, buildNextVersion(review.updatedAt));
     await deleteUnsavedEdit(transaction, reviewId);
     return review.audioPath === null ? [] : [review.audioPath];
-  });
-}
-
-/** Renames a dish in every review of one restaurant. An existing dish of that name is merged. */
-export async function renameDish(database: Database, request: RenameDishRequest): Promise<void> {
-  const newName = dishNameSchema.parse(request.newName);
-  const affectedKeys = [request.nameKey, buildNameKey(newName)];
-  const needsRename = (dish: NewDishEntry) =>
-    affectedKeys.includes(dish.nameKey) && dish.name !== newName;
-  await runNotebookTransaction(database, async (transaction) => {
-    const reviews = await listReviews(transaction, { restaurantId: request.restaurantId });
-    for (const review of reviews.filter(({ dishes }) => dishes.some(needsRename))) {
-      const dishes = review.dishes.map((dish) =>
-        needsRename(dish) ? { ...dish, name: newName } : dish,
-      );
-      await replaceDishes(transaction, review.id, mergeDuplicateDishes(dishes));
-      await transaction
-        .updateTable('review')
-        .set(buildNextVersion(review.updatedAt))
-        .where('id', '=', review.id)
-        .execute();
-    }
   });
 }

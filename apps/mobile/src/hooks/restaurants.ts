@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { listDishSummaries } from '../database/dishQueries';
+import { renameDish } from '../database/dishWrites';
 import { deleteRecordings } from '../database/recordingFiles';
 import {
   countRestaurants,
@@ -13,7 +14,6 @@ import {
   saveRestaurant,
   setRestaurantClosed,
 } from '../database/restaurantWrites';
-import { renameDish } from '../database/reviewWrites';
 import { getRestaurantStatistics } from '../database/statistics';
 import type { HomeView } from '../domain/types';
 import { useServices } from '../services/ServicesContext';

@@ -7,7 +7,7 @@ import { useServices } from '../services/ServicesContext';
 import { invalidateDrafts } from './drafts';
 import { useNotebookList, useNotebookMutation, useNotebookQuery } from './notebook';
 
-export type { ReviewFilter, SaveReviewRequest };
+export type { ReviewFilter };
 
 /** The matching reviews, newest first. */
 export function useReviewList(filter: ReviewFilter) {

@@ -1,9 +1,10 @@
 import { listDishSummaries } from '../../src/database/dishQueries';
+import { renameDish } from '../../src/database/dishWrites';
 import { insertDraft, listDrafts, updateDraft } from '../../src/database/drafts';
 import { getRestaurant } from '../../src/database/restaurantQueries';
 import { deleteRestaurant } from '../../src/database/restaurantWrites';
 import { countReviews, getReview } from '../../src/database/reviewQueries';
-import { deleteReview, renameDish, saveReview } from '../../src/database/reviewWrites';
+import { deleteReview, saveReview } from '../../src/database/reviewWrites';
 import type { Database } from '../../src/database/schema';
 import { listUnsavedInputs, writeUnsavedInput } from '../../src/database/unsavedInput';
 import { addReview, buildDish, buildReviewValues } from '../support/reviewBuilders';
