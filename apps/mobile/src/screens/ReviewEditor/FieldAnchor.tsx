@@ -1,16 +1,15 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { get, type FieldErrors, type FieldPath } from 'react-hook-form';
+import { useCallback, type ReactNode } from 'react';
+import { type FieldPath } from 'react-hook-form';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReviewValues } from '../../domain/validation';
 import { createRequiredContext } from '../../services/createRequiredContext';
 
-type Anchors = Map<FieldPath<ReviewValues>, View>;
+export type Anchors = Map<FieldPath<ReviewValues>, View>;
 
-const [FieldAnchorContext, useAnchors] = createRequiredContext<Anchors>('FieldAnchorContext');
-export { FieldAnchorContext };
+export const [FieldAnchorContext, useAnchors] =
+  createRequiredContext<Anchors>('FieldAnchorContext');
 
 interface FieldAnchorProps {
   name: FieldPath<ReviewValues>;
@@ -33,27 +32,4 @@ export function FieldAnchor({ name, children, style }: FieldAnchorProps) {
       {children}
     </View>
   );
-}
-
-function measureTop(view: View, ancestor: View): Promise<number> {
-  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
-}
-
-/** `contentRef` goes on the view at the top of the scrolled content that holds every anchor. */
-export function useErrorScrolling() {
-  const [anchors] = useState<Anchors>(() => new Map());
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
-  const isMotionReduced = useReducedMotion();
-
-  async function scrollToFirstError(errors: FieldErrors<ReviewValues>) {
-    const content = contentRef.current;
-    const invalidViews = [...anchors].filter(([name]) => get(errors, name) !== undefined);
-    if (content !== null && invalidViews.length > 0) {
-      const tops = await Promise.all(invalidViews.map(([, view]) => measureTop(view, content)));
-      scrollRef.current?.scrollTo({ y: Math.min(...tops), animated: !isMotionReduced });
-    }
-  }
-
-  return { anchors, scrollRef, contentRef, scrollToFirstError };
 }
