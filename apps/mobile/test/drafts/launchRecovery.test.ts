@@ -13,7 +13,7 @@ import { openSession } from './sessionHarness';
 let device: TestDevice;
 
 /** A kill is an operation that never returns, and timers that never fire. */
-function hangForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   jest.clearAllTimers();
   return new Promise(() => undefined);
 }
@@ -45,7 +45,7 @@ describe('a launch after a kill', () => {
   it('right after the recorder stopped recovers the audio, with its date and duration', async () => {
     const { stopRecording } = device.services.recorder;
     const finishFile = stopRecording.getMockImplementation()!;
-    stopRecording.mockImplementationOnce(() => finishFile().then(hangForever));
+    stopRecording.mockImplementationOnce(() => finishFile().then(createPendingPromise));
     const createdAt = new Date().toISOString();
     const { session } = await openSession(device);
     device.services.recorder.emitProgress({ elapsedMs: 5000, level: 0.6 });
@@ -71,7 +71,7 @@ describe('a launch after a kill', () => {
     ['structure', 'structuring', ['transcribe', 'structure', 'structure']],
   ] as const)('during /%s repeats only that step', async (route, status, expectedRoutes) => {
     await addDraft(device);
-    device.api.setReply(route, hangForever);
+    device.api.setReply(route, createPendingPromise);
     await launchQueue(device);
     expect(await listDrafts(device.database)).toMatchObject([{ status }]);
 
@@ -121,7 +121,7 @@ describe('a launch after a kill', () => {
     const { files } = device.services;
     const deleteFile = files.deleteFile;
     await addDraft(device);
-    files.deleteFile = (path) => deleteFile(path).then(hangForever);
+    files.deleteFile = (path) => deleteFile(path).then(createPendingPromise);
     void discardDraft({ database: device.database, files }, DRAFT_ID);
     await advanceTime();
     await launchQueue(device);

@@ -4,10 +4,11 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { listDrafts } from '../../../src/database/drafts';
 import { RecordingMonitor } from '../../../src/drafts/RecordingMonitor';
 import * as waveformModule from '../../../src/screens/Record/LiveWaveform';
-import { emitProgress, pressButton, startRecording } from '../../support/captureSteps';
+import { emitProgress, startRecording } from '../../support/captureSteps';
 import { listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
+import { pressButton } from '../../support/userActions';
 
 let device: TestDevice;
 

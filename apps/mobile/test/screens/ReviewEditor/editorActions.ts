@@ -5,8 +5,6 @@ import type { Draft, StructuredReview } from '../../../src/domain/types';
 import { renderApp, type TestDevice } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/userActions';
 
-export { pressButton, typeText };
-
 export function getOverallStar(name: string) {
   return within(screen.getByLabelText('Overall rating')).getByRole('radio', { name });
 }

@@ -8,14 +8,13 @@ import { deleteReview } from '../../../src/database/reviewWrites';
 import { getDateDaysAgo, getToday, parseCalendarDate } from '../../../src/domain/dates';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
+import { pressButton, typeText } from '../../support/userActions';
 import {
   getOverallStar,
   openBlankEditor,
   openFinishedDraft,
   openValidEditor,
-  pressButton,
   saveAndLeave,
-  typeText,
 } from './editorActions';
 
 let device: TestDevice;
