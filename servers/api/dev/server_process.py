@@ -1,14 +1,14 @@
 """Runs the API as a child process, for tests, benchmarks and the evaluation."""
 
 import os
-import random
+import re
 import socket
 import subprocess
 import sys
 import tempfile
 import time
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager, suppress
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -18,16 +18,14 @@ import psutil
 from dev.databases import SERVER_DIRECTORY
 from dev.serve import DEVELOPMENT_SECRET
 
-PORT_RANGE = range(8100, 8150)
+PORT_PATTERN = re.compile(r"running on http://127\.0\.0\.1:(?P<port>\d+) ")
+# The limits are ones that a slow machine does not reach.
+DEFAULT_SETTINGS: dict[str, object] = {
+    "database_timeout_seconds": 30,
+    "rate_limit_secret": DEVELOPMENT_SECRET,
+    "rate_limit_per_minute": 1_000_000,
+}
 WAIT_TIMEOUT_SECONDS = 120
-
-
-def find_free_port() -> int:
-    # The random order keeps simultaneous runs from choosing the same port.
-    for port in random.SystemRandom().sample(PORT_RANGE, len(PORT_RANGE)):
-        with suppress(OSError), socket.create_server(("127.0.0.1", port)):
-            return port
-    raise OSError(f"No port in {PORT_RANGE} is free.")
 
 
 def wait_until(condition: Callable[[], object]) -> None:
@@ -36,6 +34,14 @@ def wait_until(condition: Callable[[], object]) -> None:
         if time.monotonic() > deadline:
             raise TimeoutError(f"The condition was false for {WAIT_TIMEOUT_SECONDS} seconds.")
         time.sleep(0.05)
+
+
+def stop_process(process: subprocess.Popen[bytes]) -> None:
+    process.terminate()
+    try:
+        process.wait(WAIT_TIMEOUT_SECONDS)
+    finally:
+        process.kill()
 
 
 @dataclass(frozen=True)
@@ -65,41 +71,36 @@ class ServerProcess:
         return sum(process.memory_info().rss for process in self.list_processes())
 
     def stop(self) -> None:
-        self.process.terminate()
-        try:
-            self.process.wait(WAIT_TIMEOUT_SECONDS)
-        finally:
-            self.process.kill()
+        stop_process(self.process)
+
+
+def wait_for_port(process: subprocess.Popen[bytes], log_path: Path) -> int:
+    """Return the port that Uvicorn logs once it accepts connections."""
+    wait_until(lambda: PORT_PATTERN.search(log_path.read_text()) or process.poll() is not None)
+    if match := PORT_PATTERN.search(log_path.read_text()):
+        return int(match["port"])
+    raise RuntimeError(f"The server exited during start-up:\n{log_path.read_text()}")
 
 
 @contextmanager
-def run_server(
-    database_url: str, port: int | None = None, **settings: object
-) -> Iterator[ServerProcess]:
-    """Serve on a migrated database. Each keyword is a setting, such as `ollama_url`."""
-    port = port or find_free_port()
-    defaults = {"rate_limit_secret": DEVELOPMENT_SECRET, "rate_limit_per_minute": 1_000_000}
-    variables = {name.upper(): str(value) for name, value in (defaults | settings).items()}
-    with (
-        tempfile.TemporaryDirectory() as temporary_directory,
-        tempfile.NamedTemporaryFile() as log_file,
-        httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=WAIT_TIMEOUT_SECONDS) as client,
-    ):
+def run_server(database_url: str, **settings: object) -> Iterator[ServerProcess]:
+    """Serve on a free loopback port. Each keyword is a setting, such as `ollama_url`."""
+    variables = {name.upper(): str(value) for name, value in (DEFAULT_SETTINGS | settings).items()}
+    with ExitStack() as stack:
+        temporary_directory = stack.enter_context(tempfile.TemporaryDirectory())
+        log_file = stack.enter_context(tempfile.NamedTemporaryFile())
+        log_path = Path(log_file.name)
         variables |= {"DATABASE_URL": database_url, "TMPDIR": temporary_directory}
         process = subprocess.Popen(
-            [sys.executable, "-m", "aftertaste", "--host", "127.0.0.1", "--port", str(port)],
+            [sys.executable, "-m", "aftertaste", "--host", "127.0.0.1", "--port", "0"],
             cwd=SERVER_DIRECTORY,
             env=os.environ | variables,
             stdout=log_file,
             stderr=subprocess.STDOUT,
         )
-        server = ServerProcess(
-            process, port, client, Path(log_file.name), Path(temporary_directory)
-        )
-        try:
-            wait_until(lambda: process.poll() is not None or "running on" in server.read_log())
-            if process.returncode is not None:
-                raise RuntimeError(f"The server exited during start-up:\n{server.read_log()}")
-            yield server
-        finally:
-            server.stop()
+        stack.callback(stop_process, process)
+        port = wait_for_port(process, log_path)
+        with httpx.Client(
+            base_url=f"http://127.0.0.1:{port}", timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
+        ) as client:
+            yield ServerProcess(process, port, client, log_path, Path(temporary_directory))

@@ -4,7 +4,7 @@ import json
 import random
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from aftertaste.errors import ErrorResponse
@@ -17,8 +17,6 @@ from dev.sample_requests import (
     build_upload,
     loop_audio,
 )
-
-seeded = settings(derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
 
 SHORT_AUDIO = loop_audio(1.5)
 PHRASES = [
@@ -97,14 +95,12 @@ def assert_success_or_refusal(response):
 
 
 @pytest.mark.parametrize("path", VALID_BODIES)
-@seeded
 @given(data=st.data())
 def test_valid_text_request_succeeds(client, path, data):
     assert post_json(client, path, data.draw(VALID_BODIES[path])).status_code == 200
 
 
 @pytest.mark.parametrize("path", VALID_BODIES)
-@seeded
 @given(data=st.data(), value=json_values)
 def test_arbitrary_value_in_a_request_field(client, path, data, value):
     body = build_sample_request(path)["json"]
@@ -114,7 +110,6 @@ def test_arbitrary_value_in_a_request_field(client, path, data, value):
 
 
 @pytest.mark.parametrize("path", ["/summary", "/advisor"])
-@seeded
 @given(field=st.sampled_from(list(build_review())), value=json_values)
 def test_arbitrary_value_in_a_context_field(client, path, field, value):
     body = {"question": "What is good?", "context": json.dumps([build_review() | {field: value}])}
@@ -122,7 +117,6 @@ def test_arbitrary_value_in_a_context_field(client, path, field, value):
     assert_success_or_refusal(post_json(client, path, body))
 
 
-@seeded
 @given(
     path=st.sampled_from(AI_PATHS),
     body=st.binary(),
@@ -142,7 +136,7 @@ def test_arbitrary_bytes_as_the_body(client, path, body, content_type):
     assert_success_or_refusal(response)
 
 
-@settings(seeded, max_examples=6)
+@settings(max_examples=6)
 @given(vocabulary=st.lists(names, min_size=1, max_size=20))
 def test_arbitrary_vocabulary_is_transcribed(client, vocabulary):
     response = client.post("/transcribe", **build_upload(SHORT_AUDIO, vocabulary))

@@ -10,16 +10,13 @@ from contextlib import contextmanager, suppress
 import psycopg
 from sqlalchemy import make_url
 
-from dev.server_process import find_free_port
-
 
 class DatabaseRelay(socketserver.ThreadingTCPServer):
-    allow_reuse_address = True
     daemon_threads = True
 
     def __init__(self, database_url: str) -> None:
-        port = find_free_port()
-        super().__init__(("127.0.0.1", port), RelayHandler)
+        super().__init__(("127.0.0.1", 0), RelayHandler)
+        port = self.server_address[1]
         relayed_url = make_url(database_url).difference_update_query(["host", "port"])
         self.url = relayed_url.set(host="127.0.0.1", port=port).render_as_string(False)
         with psycopg.connect(database_url) as connection:

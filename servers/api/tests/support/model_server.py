@@ -8,8 +8,6 @@ from contextlib import contextmanager, suppress
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from typing import Literal
 
-from dev.server_process import find_free_port
-
 TRANSCRIPT = "Four stars."
 
 
@@ -17,7 +15,7 @@ class ModelServer(ThreadingHTTPServer):
     request_queue_size = 128
 
     def __init__(self) -> None:
-        super().__init__(("127.0.0.1", find_free_port()), ModelHandler)
+        super().__init__(("127.0.0.1", 0), ModelHandler)
         url = f"http://127.0.0.1:{self.server_port}"
         self.api_settings = {"transcription_url": url, "ollama_url": url, "ollama_model": "model"}
         # "hold" keeps each request waiting until the behavior changes.

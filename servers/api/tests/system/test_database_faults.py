@@ -20,7 +20,9 @@ def shared_relay(database_url):
 def server(shared_relay):
     # The server starts during an outage, which every test below thereby covers.
     shared_relay.drop_connections()
-    with run_server(shared_relay.url, transcription_workers=1) as server:
+    with run_server(
+        shared_relay.url, database_timeout_seconds=5, transcription_workers=1
+    ) as server:
         yield server
 
 

@@ -20,7 +20,6 @@ def server(database_url, shared_model_server):
         transcription_url=shared_model_server.api_settings["transcription_url"],
         transcription_workers=CAPACITY,
         max_concurrent_requests=CAPACITY,
-        database_timeout_seconds=30,
     ) as server:
         yield server
 

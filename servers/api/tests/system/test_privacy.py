@@ -95,7 +95,7 @@ def output(request, shared_model_server):
         settings |= shared_model_server.api_settings
     with (
         create_temporary_database() as database_url,
-        run_server(database_url, database_timeout_seconds=30, **settings) as server,
+        run_server(database_url, **settings) as server,
     ):
         responses = send_requests(server, shared_model_server)
         files = [path for path in server.temporary_directory.rglob("*") if path.is_file()]

@@ -15,11 +15,7 @@ RATE_LIMITED = (503, "rate_limited")
 @pytest.fixture(scope="module")
 def replicas():
     """Two replicas on one database. Only the second treats this test process as a proxy."""
-    settings = {
-        "rate_limit_per_minute": LIMIT,
-        "database_timeout_seconds": 30,
-        "transcription_workers": 1,
-    }
+    settings = {"rate_limit_per_minute": LIMIT, "transcription_workers": 1}
     with (
         create_temporary_database() as database_url,
         run_server(database_url, **settings) as direct_replica,

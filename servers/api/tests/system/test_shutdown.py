@@ -17,7 +17,6 @@ def server(empty_database_url, model_server):
         empty_database_url,
         transcription_url=model_server.api_settings["transcription_url"],
         transcription_workers=1,
-        database_timeout_seconds=30,
     ) as server:
         yield server
 
