@@ -1,4 +1,5 @@
 import type { Database } from '../src/database/openNotebookDatabase';
+import type { Database } from '../src/database/schema';
 import { updateSettings } from '../src/database/settings';
 import type { PreviewOptions } from './previewOptions';
 import { loadGeneratedNotebook } from './sampleData/loadGeneratedNotebook';

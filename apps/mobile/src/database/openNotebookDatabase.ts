@@ -5,8 +5,6 @@ import { createDialect } from './createDialect';
 import { runMigrations } from './migrations/runMigrations';
 import type { Database, Tables } from './schema';
 
-export type { Database };
-
 /** Rejects with `NewerDatabaseError` if a later release of the app wrote the database. */
 export async function openNotebookDatabase(connection: DatabaseConnection): Promise<Database> {
   const database = new Kysely<Tables>({ dialect: createDialect(connection) });

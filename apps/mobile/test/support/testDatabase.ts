@@ -1,6 +1,7 @@
 import { Database as SqliteDatabase } from 'node-sqlite3-wasm';
 
-import { openNotebookDatabase, type Database } from '../../src/database/openNotebookDatabase';
+import { openNotebookDatabase } from '../../src/database/openNotebookDatabase';
+import type { Database } from '../../src/database/schema';
 import type { DatabaseConnection } from '../../src/services/types';
 
 export interface TestConnection extends DatabaseConnection {

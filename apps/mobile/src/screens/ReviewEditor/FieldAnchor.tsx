@@ -1,7 +1,6 @@
 import { useCallback, type ReactNode } from 'react';
-import { type FieldPath } from 'react-hook-form';
+import type { FieldPath } from 'react-hook-form';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { ReviewValues } from '../../domain/validation';
 import { createRequiredContext } from '../../services/createRequiredContext';

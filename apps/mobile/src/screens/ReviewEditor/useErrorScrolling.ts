@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { get, type FieldErrors } from 'react-hook-form';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
