@@ -14,7 +14,9 @@ MAX_REPORTED_VALIDATION_ERRORS = 5
 CONSTRAINT_NAMES = ("min_length", "max_length", "ge", "le")
 
 
-def build_error_response(error: ApiError) -> JSONResponse:
+def build_error_response(request: Request, error: ApiError) -> JSONResponse:
+    # UsageMiddleware records the code as the outcome of the request.
+    request.state.error_code = error.code
     status = STATUS_BY_CODE[error.code]
     body = ErrorResponse(code=error.code, detail=error.detail)
     response = JSONResponse(body.model_dump(mode="json"), status_code=status)
@@ -40,11 +42,7 @@ def describe_validation_error(error: dict[str, Any]) -> str:
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
-        # UsageMiddleware records the code as the outcome of the request.
-        request.state.error_code = error.code
-        return build_error_response(error)
+    """Replace FastAPI's own error bodies. ErrorMiddleware answers every other exception."""
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(
@@ -52,7 +50,7 @@ def register_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         reported_errors = error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
         detail = "; ".join(describe_validation_error(item) for item in reported_errors)
-        return await handle_api_error(request, ApiError(ErrorCode.INVALID_REQUEST, detail))
+        return build_error_response(request, ApiError(ErrorCode.INVALID_REQUEST, detail))
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
@@ -63,6 +61,6 @@ def register_error_handlers(app: FastAPI) -> None:
                 api_error = ApiError(ErrorCode.METHOD_NOT_ALLOWED, "See the Allow header.")
             case _:
                 api_error = ApiError(ErrorCode.INVALID_REQUEST, "The body cannot be parsed.")
-        response = await handle_api_error(request, api_error)
+        response = build_error_response(request, api_error)
         response.headers.update(error.headers or {})
         return response

@@ -79,7 +79,7 @@ def summarize_scores(scores: Sequence[CaseScore]) -> Totals:
         case_count=len(scores),
         restaurant=_get_proportion(score.is_restaurant_correct for score in scores),
         rating=_get_proportion(score.is_rating_correct for score in scores),
-        dish_f1=_divide(2 * correct_count, 2 * correct_count + error_count),
+        dish_f1=_compute_ratio(2 * correct_count, 2 * correct_count + error_count),
         no_edit=_get_proportion(score.needs_no_edit for score in scores),
         mode=_get_proportion(score.is_mode_correct for score in scores),
         for_whom=_get_proportion(score.is_for_whom_correct for score in scores),
@@ -125,8 +125,8 @@ def _is_same_dish(expected: ExpectedDish, actual: StructuredDish) -> bool:
 
 def _get_proportion(results: Iterable[bool | None]) -> float:
     scored_results = [result for result in results if result is not None]
-    return _divide(sum(scored_results), len(scored_results))
+    return _compute_ratio(sum(scored_results), len(scored_results))
 
 
-def _divide(numerator: int, denominator: int) -> float:
+def _compute_ratio(numerator: int, denominator: int) -> float:
     return numerator / denominator if denominator else float("nan")

@@ -23,7 +23,7 @@ def build_review_document(
 
 
 def serialize_restaurant(restaurant: RestaurantRecord) -> JsonValue:
-    return omit_empty(
+    return omit_empty_fields(
         {
             "id": restaurant.id,
             "name": restaurant.name,
@@ -35,7 +35,7 @@ def serialize_restaurant(restaurant: RestaurantRecord) -> JsonValue:
 
 
 def serialize_visit(restaurant_id: str, visit: Visit) -> JsonValue:
-    return omit_empty(
+    return omit_empty_fields(
         {
             "restaurantId": restaurant_id,
             "date": visit.date.isoformat(),
@@ -43,7 +43,7 @@ def serialize_visit(restaurant_id: str, visit: Visit) -> JsonValue:
             "rating": visit.rating,
             "forWhom": [person.name for person in visit.people],
             "dishes": [
-                omit_empty({"name": dish.name, "verdict": dish.verdict, "note": dish.note})
+                omit_empty_fields({"name": dish.name, "verdict": dish.verdict, "note": dish.note})
                 for dish in visit.dishes
             ],
             "worked": visit.worked,
@@ -53,5 +53,5 @@ def serialize_visit(restaurant_id: str, visit: Visit) -> JsonValue:
     )
 
 
-def omit_empty(fields: dict[str, JsonValue]) -> JsonValue:
+def omit_empty_fields(fields: dict[str, JsonValue]) -> JsonValue:
     return {name: value for name, value in fields.items() if value}

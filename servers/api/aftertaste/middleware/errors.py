@@ -1,8 +1,9 @@
-"""Answers exceptions that no handler caught, and keeps their messages out of the log."""
+"""Answers `ApiError` and unexpected exceptions, whose messages it keeps out of the log."""
 
 import logging
 import traceback
 
+from starlette.requests import Request
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from aftertaste.error_handlers import build_error_response
@@ -34,12 +35,10 @@ class ErrorMiddleware:
             await self._app(scope, receive, send)
             return
         except ApiError as error:
-            scope["state"]["error_code"] = error.code
-            response = build_error_response(error)
+            api_error = error
         except Exception as error:
             logger.error("Unexpected exception:\n%s", format_exception_without_message(error))
-            scope["state"]["error_code"] = ErrorCode.INTERNAL_ERROR
-            response = build_error_response(
-                ApiError(ErrorCode.INTERNAL_ERROR, "The server raised an unexpected exception.")
-            )
+            detail = "The server raised an unexpected exception."
+            api_error = ApiError(ErrorCode.INTERNAL_ERROR, detail)
+        response = build_error_response(Request(scope), api_error)
         await response(scope, receive, send)

@@ -12,12 +12,12 @@ USER_TEXT = "dinner with Zebediah"
 
 @pytest.fixture
 def post_to_failing_engine(client, monkeypatch):
-    def post(error):
+    def post_request(error):
         engine = AsyncMock(**{"structure_review.side_effect": error})
         monkeypatch.setitem(client.app_state, "structuring_engine", engine)
         return client.post("/structure", **build_sample_request("/structure"))
 
-    return post
+    return post_request
 
 
 def test_unknown_path_is_not_found(client):
