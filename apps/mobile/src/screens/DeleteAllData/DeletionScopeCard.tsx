@@ -13,7 +13,7 @@ function useCloudScope(isSyncEnabled: boolean): MenuRowContentProps {
     return {
       tone: 'disliked',
       title: 'This affects every device',
-      subtitle: `Sync is on, so your restaurants and reviews are also deleted from ${cloudName} and your other phones.`,
+      subtitle: `Sync is on, so your restaurants and reviews are also deleted from ${cloudName} and your other phones. Those phones keep their own drafts and Advisor history.`,
     };
   }
   if (isDeleteAllPending) {

@@ -70,7 +70,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     icon: 'export',
     paragraphs: [
       'Export CSV makes a file of your reviews that goes only where you share it. The latest one stays in the app’s temporary storage until you export again or delete all data.',
-      'Deleting a review also deletes its recording. Delete all data empties the app on this phone and, with sync on, clears your cloud copy and your other phones too. It can’t reach earlier phone backups or files you’ve shared.',
+      'Deleting a review also deletes its recording. Delete all data empties the app on this phone. With sync on, it also deletes your restaurants and reviews from your cloud copy and your other phones. It can’t reach the drafts and Advisor history on those phones, earlier phone backups or files you’ve shared.',
     ],
   },
 ];
