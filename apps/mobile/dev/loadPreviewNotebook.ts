@@ -1,4 +1,3 @@
-import type { Database } from '../src/database/openNotebookDatabase';
 import type { Database } from '../src/database/schema';
 import { updateSettings } from '../src/database/settings';
 import type { PreviewOptions } from './previewOptions';
