@@ -1,4 +1,5 @@
 import type { RestaurantKind, Verdict } from '../domain/types';
+import type { CloudProvider } from '../sync/SyncStore';
 
 export const verdictLabels: Record<Verdict, string> = {
   liked: 'Liked',
@@ -11,6 +12,11 @@ export const kindLabels: Record<RestaurantKind, string> = {
   dineIn: 'Dine-in',
   takeaway: 'Takeaway',
   both: 'Both',
+};
+
+export const cloudNames: Record<CloudProvider, string> = {
+  iCloud: 'iCloud',
+  googleDrive: 'Google Drive',
 };
 
 export function formatNumber(value: number): string {

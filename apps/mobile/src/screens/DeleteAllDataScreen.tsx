@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { DetailBar } from '../components/DetailBar';
+import { cloudNames } from '../components/labels';
 import { PageIntroduction } from '../components/PageIntroduction';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
@@ -12,7 +13,6 @@ import { useCloudProvider, useDeleteAllData, useSyncStatus } from '../hooks/sync
 import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 import { DeletionScopeCard } from './DeleteAllData/DeletionScopeCard';
-import { cloudNames } from './Settings/syncMessages';
 
 const CONFIRMATION_WORD = 'DELETE';
 

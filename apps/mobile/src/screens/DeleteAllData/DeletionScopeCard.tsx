@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { cloudNames } from '../../components/labels';
 import { MenuRowContent, menuRowStyle, type MenuRowContentProps } from '../../components/MenuRow';
 import { useCloudProvider, useIsDeleteAllPending } from '../../hooks/sync';
 import { spacing } from '../../theme';
-import { cloudNames } from '../Settings/syncMessages';
 
 function useCloudScope(isSyncEnabled: boolean): MenuRowContentProps {
   const cloudName = cloudNames[useCloudProvider()];

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { cloudNames } from '../../components/labels';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useCloudProvider, useSetSyncEnabled, useSyncStatus } from '../../hooks/sync';
 import { spacing } from '../../theme';
 import { SettingErrorBanner } from '../Settings/SettingErrorBanner';
-import { cloudNames, getUnavailableMessage } from '../Settings/syncMessages';
+import { getUnavailableMessage } from '../Settings/syncMessages';
 
 export function SyncChoice({ isDisabled }: { isDisabled: boolean }) {
   const provider = useCloudProvider();

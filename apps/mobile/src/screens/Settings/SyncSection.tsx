@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { cloudNames } from '../../components/labels';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../hooks/sync';
 import { spacing } from '../../theme';
 import { SettingErrorBanner } from './SettingErrorBanner';
-import { cloudNames } from './syncMessages';
 import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncSection() {

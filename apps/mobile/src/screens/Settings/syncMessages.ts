@@ -1,10 +1,6 @@
+import { cloudNames } from '../../components/labels';
 import type { UnavailableReason } from '../../sync/SyncStatus';
 import type { CloudProvider } from '../../sync/SyncStore';
-
-export const cloudNames: Record<CloudProvider, string> = {
-  iCloud: 'iCloud',
-  googleDrive: 'Google Drive',
-};
 
 export interface UnavailableMessage {
   cause: string;
