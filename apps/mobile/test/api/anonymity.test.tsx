@@ -4,8 +4,8 @@ import { cannedResponses } from '../../dev/aiStandIn/cannedResponses';
 import { updateSettings } from '../../src/database/settings';
 import type { FakeApiServer } from '../fakes/FakeApiServer';
 import { sendQuestion } from '../screens/Advisor/advisorActions';
-import { saveAndLeave } from '../screens/ReviewEditor/editorActions';
-import { recordVoiceNote } from '../support/captureSteps';
+import { saveReviewForm } from '../screens/ReviewEditor/editorActions';
+import { recordVoiceNote } from '../support/captureActions';
 import { createTestDevice, renderApp } from '../support/renderApp';
 import { addReview, buildDish } from '../support/reviewBuilders';
 import { openTab, pressButton } from '../support/userActions';
@@ -20,7 +20,7 @@ async function runSession(syncEnabled: boolean) {
   await renderApp(device);
 
   await recordVoiceNote(device);
-  await saveAndLeave();
+  await saveReviewForm();
   await screen.findByText(cannedResponses.summary.summary);
   await pressButton('Restaurants');
   await openTab('Advisor');

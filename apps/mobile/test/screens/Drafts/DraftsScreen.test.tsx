@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDraft } from '../../../src/database/drafts';
-import { startRecording } from '../../support/captureSteps';
+import { startRecording } from '../../support/captureActions';
 import { addDraft, DRAFT_ID, listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { pressButton, typeText } from '../../support/userActions';

@@ -3,7 +3,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { cannedResponses } from '../../../dev/aiStandIn/cannedResponses';
 import { listDrafts } from '../../../src/database/drafts';
 import { listReviews } from '../../../src/database/reviewQueries';
-import { recordVoiceNote } from '../../support/captureSteps';
+import { recordVoiceNote } from '../../support/captureActions';
 import { buildClientErrorReply, listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';

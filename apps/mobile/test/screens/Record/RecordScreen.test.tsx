@@ -4,7 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { listDrafts } from '../../../src/database/drafts';
 import { RecordingMonitor } from '../../../src/drafts/RecordingMonitor';
 import * as waveformModule from '../../../src/screens/Record/LiveWaveform';
-import { emitProgress, startRecording } from '../../support/captureSteps';
+import { emitProgress, startRecording } from '../../support/captureActions';
 import { listRecordingNames } from '../../support/draftBuilders';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';

@@ -22,7 +22,7 @@ export async function openValidEditor(device: TestDevice, name = 'Harbour Grill'
   fireEvent.press(getOverallStar('4 stars'));
 }
 
-export async function saveAndLeave(): Promise<void> {
+export async function saveReviewForm(): Promise<void> {
   await pressButton('Save review');
   await screen.findByRole('button', { name: 'Add review' });
 }

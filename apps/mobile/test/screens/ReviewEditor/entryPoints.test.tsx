@@ -3,12 +3,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listReviews } from '../../../src/database/reviewQueries';
 import { listUnsavedInputs } from '../../../src/database/unsavedInput';
 import { RecordingMonitor } from '../../../src/drafts/RecordingMonitor';
-import { emitProgress } from '../../support/captureSteps';
+import { emitProgress } from '../../support/captureActions';
 import { openRestaurant } from '../../support/notebookActions';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview } from '../../support/reviewBuilders';
 import { pressButton, pressControl, typeText } from '../../support/userActions';
-import { getOverallStar, openBlankEditor, openValidEditor, saveAndLeave } from './editorActions';
+import { getOverallStar, openBlankEditor, openValidEditor, saveReviewForm } from './editorActions';
 
 let device: TestDevice;
 
@@ -59,7 +59,7 @@ describe('from Restaurant Detail', () => {
     await screen.findByRole('button', { name: 'Save review' });
     fireEvent.press(getOverallStar('2 stars'));
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await screen.findByRole('button', { name: /^Today.*2 stars$/ })).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('from Restaurant Detail', () => {
     await emitProgress(device, 14_000);
     await pressButton('Stop');
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listReviews(device.database, { rating: 4 })).toMatchObject([
       { restaurantName: 'Casa Lupe', source: 'voice', audioDurationSec: 14 },

@@ -10,7 +10,7 @@ import {
   openBlankEditor,
   openFinishedDraft,
   openValidEditor,
-  saveAndLeave,
+  saveReviewForm,
 } from './editorActions';
 
 let device: TestDevice;
@@ -114,7 +114,7 @@ test('input that was typed and erased is not offered again', async () => {
 test('Save leaves no stored input', async () => {
   await openValidEditor(device);
 
-  await saveAndLeave();
+  await saveReviewForm();
 
   expect(await listUnsavedInputs(device.database)).toEqual([]);
 });

@@ -14,7 +14,7 @@ import {
   openBlankEditor,
   openFinishedDraft,
   openValidEditor,
-  saveAndLeave,
+  saveReviewForm,
 } from './editorActions';
 
 let device: TestDevice;
@@ -39,7 +39,7 @@ describe('a typed review', () => {
     await typeText('What to skip', 'The slaw');
     await typeText('Notes', 'Quick');
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([
       {
@@ -102,7 +102,7 @@ describe('a typed review', () => {
       ),
     );
     await sql`PRAGMA query_only = OFF`.execute(device.database);
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ restaurantName: 'Harbour Grill' }]);
   });
@@ -113,7 +113,7 @@ describe('the restaurant', () => {
     const { restaurantId } = await addReview(device.database, { restaurantName: 'Joe’s Café' });
     await openValidEditor(device, "JOE'S cafe ");
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ restaurantId }, { restaurantId }]);
   });
@@ -134,7 +134,7 @@ describe('the restaurant', () => {
     await typeText('Area (optional)', 'Docks');
     fireEvent.press(screen.getByRole('radio', { name: 'Both' }));
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     const [review] = await listAllReviews();
     expect(await getRestaurant(device.database, review!.restaurantId)).toMatchObject({
@@ -182,7 +182,7 @@ describe('a voice review', () => {
   test('takes over the audio and the transcript of its draft', async () => {
     await openFinishedDraft(device, {});
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([
       { source: 'voice', audioPath: 'draft-1.m4a', transcript: 'What the diner said' },
@@ -208,7 +208,7 @@ describe('a voice review', () => {
       { createdAt: parseCalendarDate(recordingDate).toISOString() },
     );
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ visitDate: recordingDate }]);
   });
@@ -216,7 +216,7 @@ describe('a voice review', () => {
   test('is dated today when the spoken day is in the future', async () => {
     await openFinishedDraft(device, { visitDate: getDateDaysAgo(-1) });
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ visitDate: getToday() }]);
   });
@@ -225,7 +225,7 @@ describe('a voice review', () => {
     const { restaurantId } = await addReview(device.database, { restaurantName: 'Wok Box' });
 
     await openFinishedDraft(device, { restaurantName: 'Walk Box' }, { restaurantId });
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ restaurantId }, { restaurantId }]);
   });
@@ -245,7 +245,7 @@ describe('an edit', () => {
   });
 
   test('updates the review', async () => {
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ id: reviewId, rating: 5 }]);
   });
@@ -253,7 +253,7 @@ describe('an edit', () => {
   test('is kept when the review is deleted while the Editor is open', async () => {
     await deleteReview(device.database, reviewId);
 
-    await saveAndLeave();
+    await saveReviewForm();
 
     expect(await listAllReviews()).toMatchObject([{ rating: 5 }]);
   });

@@ -1,10 +1,7 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { TestDevice } from './renderApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './userActions';
 
 export function emitProgress(
   { services }: TestDevice,
