@@ -6,9 +6,10 @@ import { toCalendarDate } from '../../src/domain/dates';
 import { discardDraft } from '../../src/drafts/recordings';
 import type { FakeReply } from '../fakes/FakeApiServer';
 import { addDraft, buildClientErrorReply, DRAFT_ID } from '../support/draftBuilders';
+import { advanceTime } from '../support/fakeTimers';
 import { createTestDevice, type TestDevice } from '../support/renderApp';
 import { addReview, buildDish } from '../support/reviewBuilders';
-import { advanceTime, launchQueue, setUpQueueTests } from './queueHarness';
+import { launchQueue, setUpQueueTests } from './queueHarness';
 
 const SERVER_ERROR: FakeReply = { status: 500, body: {} };
 

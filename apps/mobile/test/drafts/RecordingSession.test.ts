@@ -2,8 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 
 import { listDrafts } from '../../src/database/drafts';
 import { listRecordingNames } from '../support/draftBuilders';
+import { advanceTime } from '../support/fakeTimers';
 import { createTestDevice, type TestDevice } from '../support/renderApp';
-import { advanceTime, setUpQueueTests } from './queueHarness';
+import { setUpQueueTests } from './queueHarness';
 import { openSession } from './sessionHarness';
 
 let device: TestDevice;

@@ -5,9 +5,10 @@ import { countReviews } from '../../src/database/reviewQueries';
 import { deleteReview, saveReview } from '../../src/database/reviewWrites';
 import { discardDraft } from '../../src/drafts/recordings';
 import { addDraft, DRAFT_ID, listRecordingNames } from '../support/draftBuilders';
+import { advanceTime } from '../support/fakeTimers';
 import { createTestDevice, type TestDevice } from '../support/renderApp';
 import { buildReviewValues } from '../support/reviewBuilders';
-import { advanceTime, launchQueue, setUpQueueTests } from './queueHarness';
+import { launchQueue, setUpQueueTests } from './queueHarness';
 import { openSession } from './sessionHarness';
 
 let device: TestDevice;

@@ -1,27 +1,17 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-
 import { createApiClient } from '../../src/api/createApiClient';
 import { DraftQueue } from '../../src/drafts/DraftQueue';
+import { advanceTime, installFakeTimers } from '../support/fakeTimers';
 import type { TestDevice } from '../support/renderApp';
 
 const stopFunctions: (() => void)[] = [];
 
 /** Gives each test of the file fake timers and a device that is online and in the foreground. */
 export function setUpQueueTests(): void {
-  beforeEach(() => {
-    jest.useFakeTimers();
-    onlineManager.setOnline(true);
-    focusManager.setFocused(true);
-  });
+  beforeEach(installFakeTimers);
   afterEach(() => {
     stopFunctions.splice(0).forEach((stopQueue) => stopQueue());
     jest.useRealTimers();
   });
-}
-
-/** Advances the fake clock, and runs all the work that is due by then. */
-export function advanceTime(durationMs = 0): Promise<void> {
-  return jest.advanceTimersByTimeAsync(durationMs);
 }
 
 /** Starts a queue, as a launch does, and lets it run until it has to wait. */

@@ -1,6 +1,6 @@
 import { RecordingSession, type RecordingState } from '../../src/drafts/RecordingSession';
+import { advanceTime } from '../support/fakeTimers';
 import type { TestDevice } from '../support/renderApp';
-import { advanceTime } from './queueHarness';
 
 /** Opens a session, as the Record screen does, and lets it start. */
 export async function openSession(

@@ -9,6 +9,7 @@ import {
   SyncScheduler,
 } from '../../src/sync/SyncScheduler';
 import type { SyncStatus } from '../../src/sync/SyncStatus';
+import { advanceTime, installFakeTimers } from '../support/fakeTimers';
 import { advanceClock } from './support/clock';
 import { createDevices, getCloudText, SyncDevice } from './support/SyncDevice';
 
@@ -16,21 +17,12 @@ const UP_TO_DATE = { state: 'upToDate', hasInvalidFile: false };
 
 let stopScheduler: () => void;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  onlineManager.setOnline(true);
-  focusManager.setFocused(true);
-});
+beforeEach(installFakeTimers);
 
 afterEach(() => {
   stopScheduler();
   jest.useRealTimers();
 });
-
-/** With 0, this finishes a run: a small one awaits only promises. */
-async function advanceTime(durationMs = 0) {
-  await jest.advanceTimersByTimeAsync(durationMs);
-}
 
 async function startScheduler(device: SyncDevice) {
   const statuses: SyncStatus[] = [];
