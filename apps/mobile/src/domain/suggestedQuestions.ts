@@ -6,7 +6,7 @@ import type { Review, Verdict } from './types';
 
 const MIN_GOOD_RATING = 4;
 const LONG_ABSENCE_DAY_COUNT = 90;
-/** The `forWhom` keys that mean the diner, or nobody in particular. */
+/** The `forWhom` keys that mean the user, or nobody in particular. */
 const SELF_KEYS = ['me', 'myself', 'i', 'just me', 'us', 'we', 'solo', 'alone', 'everyone'];
 
 /** Keeps the first item of each key, which is the latest when `items` are newest first. */

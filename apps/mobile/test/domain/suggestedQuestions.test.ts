@@ -17,7 +17,7 @@ async function getQuestions(): Promise<string[]> {
   return (await getAdvisorContext(database)).suggestedQuestions;
 }
 
-test('the questions name the diner’s own restaurants and people', async () => {
+test('the questions name the user’s own restaurants and people', async () => {
   await addReview(database, { dishes, forWhom: 'me and Maya' });
 
   expect(await getQuestions()).toEqual([

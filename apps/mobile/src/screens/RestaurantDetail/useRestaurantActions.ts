@@ -16,7 +16,7 @@ function describeDeletion({ reviewCount }: RestaurantListing): string {
 }
 
 /**
- * What a diner can do with a restaurant, on Home and on Restaurant Detail. The result is stable.
+ * The actions on a restaurant, on Home and on Restaurant Detail. The result is stable.
  * `onDeletionConfirmed` runs before the deletion, so that a screen can close while it has data.
  */
 export function useRestaurantActions(onDeletionConfirmed?: () => void) {

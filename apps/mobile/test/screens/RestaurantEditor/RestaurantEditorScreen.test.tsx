@@ -94,7 +94,7 @@ test('a declined merge keeps both restaurants', async () => {
   expect((await countRestaurants(device.database, false)).total).toBe(2);
 });
 
-test('Cancel keeps the typed text if the diner declines to discard it', async () => {
+test('Cancel keeps the typed text if the user declines to discard it', async () => {
   const device = await createTestDevice();
   const { requestConfirmation } = device.services.dialogs;
   requestConfirmation.mockResolvedValue(false);
