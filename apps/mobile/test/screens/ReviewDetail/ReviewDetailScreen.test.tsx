@@ -16,7 +16,7 @@ async function createDeviceWithVoiceReview(audioPath: string | null = AUDIO_FILE
   await addReview(device.database);
   await device.database
     .updateTable('review')
-    .set({ source: 'voice', transcript: TRANSCRIPT, audioPath })
+    .set({ source: 'voice', transcript: TRANSCRIPT, audioPath, audioDurationSec: 74 })
     .execute();
   const recordingPath = resolveRecordingPath(device.services.files, AUDIO_FILE_NAME);
   if (audioPath === AUDIO_FILE_NAME) {
@@ -66,6 +66,12 @@ test('plays the recording of a voice review', async () => {
   await waitFor(() =>
     expect(device.services.player.startPlayback.mock.lastCall?.[0]).toBe(device.recordingPath),
   );
+});
+
+test('shows the duration of the recording before it plays', async () => {
+  await openReview(await createDeviceWithVoiceReview());
+
+  expect(screen.getByText('1:14')).toBeOnTheScreen();
 });
 
 test('keeps the transcript when the audio file is missing', async () => {
