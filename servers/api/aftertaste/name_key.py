@@ -3,6 +3,7 @@
 import unicodedata
 
 APOSTROPHE_LETTERS = "ʻʼ"
+EMOJI_VARIATION_SELECTORS = "\ufe0e\ufe0f"
 # Latin letters whose accent is part of the code point, so that NFKD does not separate it.
 LATIN_REPLACEMENTS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ħ": "h", "ı": "i", "ß": "ss", "æ": "ae", "œ": "oe"}
@@ -24,7 +25,7 @@ def build_name_key(name: str) -> str:
         category = unicodedata.category(character)
         if category == "Pd" or character.isspace():
             kept_characters.append(" ")
-        elif category.startswith("M"):
+        elif category.startswith("M") and character not in EMOJI_VARIATION_SELECTORS:
             if kept_characters and not kept_characters[-1].isascii():
                 kept_characters.append(character)
         elif category.startswith(("L", "N")) and character not in APOSTROPHE_LETTERS:

@@ -18,7 +18,8 @@ function collapseSpaces(text: string): string {
 
 /**
  * Lowercases and decomposes `text`, turns dashes into spaces, and removes Latin accents,
- * punctuation and symbols. Marks of other scripts are kept, because they distinguish words.
+ * punctuation, and symbols with their emoji variation selectors. Marks of other scripts are kept,
+ * because they distinguish words.
  */
 export function foldText(text: string): string {
   if (PLAIN_TEXT.test(text)) {
@@ -29,7 +30,7 @@ export function foldText(text: string): string {
     .toLowerCase()
     .replace(/[øłđħıßæœ]/g, (letter) => LATIN_REPLACEMENTS[letter] ?? letter)
     .replace(/[\p{Pd}\s]/gu, ' ')
-    .replace(/[^\p{L}\p{N}\p{M} ]|[ʻʼ]/gu, '')
+    .replace(/[^\p{L}\p{N}\p{M} ]|[ʻʼ]|\ufe0e|\ufe0f/gu, '')
     .replace(/(^|[ -~])\p{M}+/gu, '$1');
 }
 

@@ -14,6 +14,7 @@ from aftertaste.name_key import build_name_key
         ("Smørrebrød", "smorrebrod"),
         ("Dim-Sum – House", "dim sum house"),
         ("ＲＡＭＥＮ", "ramen"),
+        ("寿司❤️", "寿司"),
     ],
 )
 def test_case_accents_punctuation_and_spacing_are_normalized(name, expected_key):
