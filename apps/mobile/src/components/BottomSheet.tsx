@@ -64,6 +64,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
+    // Outlines the sheet in the dark scheme, where the scrim is as dark as the screen.
+    boxShadow: `0 0 0 1px ${colors.sheetOutline}`,
   },
   header: {
     flexDirection: 'row',

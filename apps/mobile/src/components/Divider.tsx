@@ -1,9 +1,9 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '../theme';
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
-  return <View style={[useStyles().divider, style]} />;
+export function Divider({ style, testID }: Pick<ViewProps, 'style' | 'testID'>) {
+  return <View testID={testID} style={[useStyles().divider, style]} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

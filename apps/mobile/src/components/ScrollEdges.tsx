@@ -70,7 +70,7 @@ export function useScrollEdgeProps(isActive = true) {
 /** A hairline beside a fixed bar, visible only while content is clipped at `edge`. */
 export function ScrollEdgeDivider({ edge }: { edge: Edge }) {
   const { isClipped } = useScrollEdgeState();
-  return <Divider style={!isClipped[edge] && styles.hidden} />;
+  return <Divider testID={`${edge}EdgeDivider`} style={!isClipped[edge] && styles.hidden} />;
 }
 
 const styles = StyleSheet.create({

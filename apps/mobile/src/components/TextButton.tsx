@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: spacing.sm,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
   },
   label: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ export const lightColors = {
   /** A sheet, or a control that sits on `surface`. */
   elevated: '#FFFFFF',
   sheet: '#FFFFFF',
+  sheetOutline: 'transparent',
   border: '#E0E0E0',
   text: '#000000',
   textSecondary: '#666666',
@@ -46,6 +47,7 @@ export const darkColors: Colors = {
   surface: '#1C1C1E',
   elevated: '#3A3A3C',
   sheet: '#111113',
+  sheetOutline: '#38383A',
   border: '#38383A',
   text: '#FFFFFF',
   textSecondary: '#ABABAB',

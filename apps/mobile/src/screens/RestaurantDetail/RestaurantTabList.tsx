@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { QueryFallback } from '../../components/QueryFallback';
@@ -33,6 +33,7 @@ interface RestaurantTabListProps {
 /** The header, the sticky tab bar and the selected tab, as one virtualized list. */
 export function RestaurantTabList({ restaurant, onNameHiddenChange }: RestaurantTabListProps) {
   const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const windowHeight = useWindowDimensions().height;
   const isMotionReduced = useReducedMotion();
   const [tab, setTab] = useState<DetailTab>('dishes');
   const [selection, setSelection] = useState<ReviewSelection>({});
@@ -74,7 +75,12 @@ export function RestaurantTabList({ restaurant, onNameHiddenChange }: Restaurant
           />
         );
       case 'fallback':
-        return <QueryFallback query={item.query} />;
+        // A short placeholder would clamp the scroll that `selectTab` starts.
+        return (
+          <View style={!item.query.isError && { minHeight: windowHeight }}>
+            <QueryFallback query={item.query} />
+          </View>
+        );
       case 'verdictHeading':
         return (
           <VerdictHeading

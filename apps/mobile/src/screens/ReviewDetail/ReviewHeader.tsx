@@ -42,7 +42,7 @@ export function ReviewHeader({ review }: { review: Review }) {
       <StarRow rating={review.rating} size={26} />
       {people.length > 0 && (
         <View style={styles.people}>
-          <SectionHeading>For whom</SectionHeading>
+          <SectionHeading>Who it was for</SectionHeading>
           <ChipRow>
             {people.map(({ personKey, name }) => (
               <ChoiceChip

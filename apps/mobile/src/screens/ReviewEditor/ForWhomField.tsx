@@ -45,15 +45,17 @@ export function ForWhomField({ control }: { control: ReviewControl }) {
         {!isTextShown && <ChoiceChip label="Someone else…" onPress={() => setIsTyping(true)} />}
       </ChipRow>
       {isTextShown && (
-        <ReviewTextField
-          control={control}
-          name="forWhom"
-          label="Names, separated by commas"
-          placeholder="Add a name"
-          autoCapitalize="words"
-          autoFocus={isTyping}
-          onFocus={() => setIsTyping(true)}
-        />
+        <View style={styles.names}>
+          <ReviewTextField
+            control={control}
+            name="forWhom"
+            label="Names, separated by commas"
+            placeholder="Add a name"
+            autoCapitalize="words"
+            autoFocus={isTyping}
+            onFocus={() => setIsTyping(true)}
+          />
+        </View>
       )}
     </View>
   );
@@ -61,4 +63,5 @@ export function ForWhomField({ control }: { control: ReviewControl }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  names: { marginTop: spacing.sm },
 });
