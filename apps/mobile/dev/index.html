@@ -44,6 +44,7 @@
             <option value="normal">Normal</option>
             <option value="full">Full</option>
             <option value="unreadable">Unreadable database</option>
+            <option value="stalled">Restaurants never load</option>
           </select>
         </label>
         <label>

@@ -7,7 +7,7 @@ const previewOptionsSchema = z.object({
   /** The real server, or the AI stand-in in one of its behaviours. */
   ai: z.enum(['server', 'canned', 'delay', '503', '400']).default('server'),
   microphone: z.enum(['browser', 'denied', 'silent', 'synthetic']).default('browser'),
-  storage: z.enum(['normal', 'full', 'unreadable']).default('normal'),
+  storage: z.enum(['normal', 'full', 'unreadable', 'stalled']).default('normal'),
   fontScale: z.coerce.number().positive().default(1),
 });
 

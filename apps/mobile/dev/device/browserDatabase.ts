@@ -5,6 +5,23 @@ import type { DatabaseConnection } from '../../src/services/types';
 import { loadPreviewNotebook } from '../loadPreviewNotebook';
 import type { PreviewOptions } from '../previewOptions';
 
+declare global {
+  interface Window {
+    /** Lets an end-to-end test change the database without notifying the app. */
+    previewDatabase?: DatabaseConnection;
+  }
+}
+
+/** Wraps `connection` so that a query of the restaurant list never settles. */
+function stallRestaurantQueries(connection: DatabaseConnection): DatabaseConnection {
+  return {
+    execute: (sql, parameters) =>
+      /^select .* from "restaurantListing"/.test(sql)
+        ? new Promise(() => {})
+        : connection.execute(sql, parameters),
+  };
+}
+
 export async function openBrowserDatabase(options: PreviewOptions): Promise<DatabaseConnection> {
   if (options.storage === 'unreadable') {
     throw new Error('The preview option storage=unreadable is set');
@@ -16,5 +33,6 @@ export async function openBrowserDatabase(options: PreviewOptions): Promise<Data
   if (options.notebook !== undefined) {
     await loadPreviewNotebook(await openNotebookDatabase(connection), options.notebook);
   }
-  return connection;
+  window.previewDatabase = connection;
+  return options.storage === 'stalled' ? stallRestaurantQueries(connection) : connection;
 }

@@ -3,7 +3,12 @@ import { expect, type Page } from '@playwright/test';
 import { answerDialog, getButton, getText, openTab } from '../support/app';
 import { defineScene } from '../support/defineScene';
 import { saveReview, typeReview } from '../support/editor';
-import { getRestaurantRow, openRestaurant, swipeRestaurantRow } from '../support/notebook';
+import {
+  getRestaurantRow,
+  openLatestReview,
+  openRestaurant,
+  swipeRestaurantRow,
+} from '../support/notebook';
 import { recordVoiceNote } from '../support/recording';
 
 const SAMPLE = { notebook: 'sample' } as const;
@@ -13,14 +18,6 @@ async function openMenuItem(page: Page, restaurantName: string, item: string): P
   await openRestaurant(page, restaurantName);
   await getButton(page, 'More actions').click();
   await getButton(page, item).click();
-}
-
-async function openLatestReview(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /^Reviews/ }).click();
-  await getButton(page, /(Dine-in|Takeaway).*, \d stars?$/)
-    .first()
-    .click();
-  await expect(getButton(page, 'Delete review')).toBeVisible();
 }
 
 defineScene('home', LONG_SAMPLE, async (page) => {

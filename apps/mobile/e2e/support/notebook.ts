@@ -21,6 +21,15 @@ export async function openRestaurant(page: Page, name: string): Promise<void> {
   await expect(getButton(page, 'Add review')).toBeVisible();
 }
 
+/** From Restaurant Detail, opens the newest review. */
+export async function openLatestReview(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: /^Reviews/ }).click();
+  await getButton(page, /(Dine-in|Takeaway).*, \d stars?$/)
+    .first()
+    .click();
+  await expect(getButton(page, 'Delete review')).toBeVisible();
+}
+
 export async function swipeRestaurantRow(page: Page, name: string): Promise<void> {
   const row = getRestaurantRow(page, name);
   await row.hover();
