@@ -15,6 +15,12 @@ def load_spoken_cases(split: Split) -> list[ReviewCase]:
     return [ReviewCase.model_validate_json(line) for path in paths for line in _read_lines(path)]
 
 
+def load_varied_cases() -> list[ReviewCase]:
+    """Load the held-out notes in British, American, Indian and Australian wording."""
+    lines = _read_lines(CASE_DIRECTORY / "varied-held-out.jsonl")
+    return [ReviewCase.model_validate_json(line) for line in lines]
+
+
 def load_shared_spoken_cases(data_directory: Path, split: Split) -> list[ReviewCase]:
     """Load the notes of `spoken-reviews.jsonl`. Those with an even id are held out."""
     lines = _read_lines(data_directory / "spoken-reviews.jsonl")

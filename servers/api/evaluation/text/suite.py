@@ -12,7 +12,12 @@ from evaluation.scoring import (
     summarize_scores,
 )
 from evaluation.suite_options import SuiteOptions
-from evaluation.text.cases import load_shared_spoken_cases, load_spoken_cases, load_written_cases
+from evaluation.text.cases import (
+    load_shared_spoken_cases,
+    load_spoken_cases,
+    load_varied_cases,
+    load_written_cases,
+)
 
 PUNCTUATION_PATTERN = r'[.,;:!?"“”()…—–-]'
 COLUMN_TITLES = ("cases", "restaurant", "rating", "dish F1", "no edit", "mode", "for whom")
@@ -20,6 +25,8 @@ COLUMN_TITLES = ("cases", "restaurant", "rating", "dish F1", "no edit", "mode", 
 
 def run_suite(options: SuiteOptions) -> None:
     spoken_sets = {"own notes": load_spoken_cases(options.split)}
+    if options.split == "held-out":
+        spoken_sets["varied notes"] = load_varied_cases()
     if options.data_directory:
         spoken_sets["external notes"] = load_shared_spoken_cases(
             options.data_directory, options.split

@@ -1,9 +1,11 @@
 """Words the `worked`, `skip` and `notes` fields from the diner's own phrases."""
 
-from itertools import groupby
+from itertools import dropwhile, groupby
 
 from aftertaste.schemas import Verdict
+from aftertaste.structuring.rules.opinions.reading import Opinion
 from aftertaste.structuring.rules.opinions.verdicts import JudgedDish
+from aftertaste.structuring.rules.text.capitals import capitalize_first_letter
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.text.syntax import (
     LEAD_TAGS,
@@ -24,6 +26,8 @@ from aftertaste.structuring.schemas import MAX_NOTES_LENGTH, MAX_REMARK_LENGTH
 MAX_REASON_COUNT = 2
 MIN_SENTENCE_CONTENT_COUNT = 3
 CONJUNCTION_TAGS = (Tag.AND, Tag.CONTRAST)
+TRANSITIVE_QUALITIES = frozenset({"lacked", "lacks", "needed", "needs"})
+OPENING_WORDS = frozenset({"okay", "alright", "right", "so", "well", "yeah", "because", "cause"})
 
 Clause = list[Phrase]
 
@@ -35,12 +39,10 @@ def list_dishes(transcript: Transcript, dishes: list[JudgedDish], verdict: Verdi
         if judged.verdict != verdict:
             continue
         reasons = dict.fromkeys(
-            transcript.get_text(opinion.start, opinion.phrase.end).lower()
+            reason
             for opinion in judged.dish.opinions
-            if opinion.is_quality
-            and opinion.verdict == verdict
-            and not opinion.is_hypothetical
-            and not transcript.has_word_tag(opinion.phrase.end - 1, *FUNCTION_WORD_TAGS)
+            if opinion.is_quality and opinion.verdict == verdict and not opinion.is_hypothetical
+            if (reason := _quote_reason(transcript, opinion))
         )
         reason_text = ", ".join(list(reasons)[:MAX_REASON_COUNT])
         entries.append(f"{judged.dish.name} ({reason_text})" if reasons else judged.dish.name)
@@ -60,15 +62,24 @@ def collect_notes(transcript: Transcript, phrases: list[Phrase], dishes: list[Ju
             )
         ]
         for is_used, group in clause_groups:
-            remark = _trim_conjunctions(group)
+            remark = _trim_clause(group)
             if not is_used and _is_informative(transcript, remark, len(clause_groups) == 1):
                 text = transcript.get_text(remark[0].start, remark[-1].end)
                 notes.append(f"{capitalize_first_letter(text)}.")
     return _join_within_limit(notes, " ", MAX_NOTES_LENGTH)
 
 
-def capitalize_first_letter(text: str) -> str:
-    return text[:1].upper() + text[1:]
+def _quote_reason(transcript: Transcript, opinion: Opinion) -> str | None:
+    """Quote a quality, with the noun that completes it: "swimming in [oil]", "needed [garlic]"."""
+    last = opinion.phrase
+    is_open_ended = transcript.has_word_tag(last.end - 1, *FUNCTION_WORD_TAGS) or (
+        last.key in TRANSITIVE_QUALITIES
+    )
+    if is_open_ended:
+        last = last.find_next(*LEAD_TAGS, Tag.OTHER_PRONOUN)
+        if not last.has_tag(*MENTION_TAGS) or is_subject(last):
+            return None
+    return transcript.get_text(opinion.start, last.end).lower()
 
 
 def _split_sentences(phrases: list[Phrase]) -> list[list[Phrase]]:
@@ -115,18 +126,30 @@ def _is_used(clause: Clause, dish_phrases: set[Phrase]) -> bool:
     if any(phrase in dish_phrases or phrase.has_tag(Tag.RATING) for phrase in clause):
         return True
     has_name = any(phrase.has_tag(Tag.RESTAURANT) for phrase in clause)
-    return has_name and not any(phrase.has_tag(Tag.REMARK, *OPINION_TAGS) for phrase in clause)
+    return has_name and not any(map(_is_comment, _trim_clause(clause)))
 
 
-def _trim_conjunctions(remark: Clause) -> Clause:
-    indexes = [
-        index for index, phrase in enumerate(remark) if not phrase.has_tag(*CONJUNCTION_TAGS)
-    ]
-    return remark[indexes[0] : indexes[-1] + 1] if indexes else []
+def _is_comment(phrase: Phrase) -> bool:
+    """Tell "was [loud]" and "[lovely] evening" from "[quick] bite at" and "[hit] up"."""
+    if phrase.has_tag(Tag.REMARK):
+        return not phrase.find_next().has_tag(Tag.TOPIC_MENTION, Tag.COMPONENT_MENTION)
+    return phrase.has_tag(*OPINION_TAGS) and not phrase.has_tag(Tag.NAME_BEFORE)
+
+
+def _trim_clause(clause: Clause) -> Clause:
+    """Remove the conjunctions at both ends, and an opening such as "okay so"."""
+    words = list(
+        dropwhile(
+            lambda phrase: phrase.has_tag(*CONJUNCTION_TAGS) or phrase.key in OPENING_WORDS, clause
+        )
+    )
+    while words and words[-1].has_tag(*CONJUNCTION_TAGS):
+        words.pop()
+    return words
 
 
 def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: bool) -> bool:
-    if len(remark) < 2:
+    if not remark or remark[-1].end - remark[0].start < 2:
         return False
     start, end = remark[0].start, remark[-1].end
     if transcript.has_phrase_between(start, end, Tag.STRONG_CORRECTION):
@@ -141,7 +164,7 @@ def _is_informative(transcript: Transcript, remark: Clause, is_whole_sentence: b
     has_verdict = any(phrase.has_tag(*OPINION_TAGS) for phrase in remark)
     return (
         transcript.has_phrase_between(start, end, Tag.REMARK)
-        or (has_verdict and content_count > 1)
+        or (has_verdict and (content_count > 1 or is_whole_sentence))
         or (has_mention and has_predicate)
         or (is_whole_sentence and content_count >= MIN_SENTENCE_CONTENT_COUNT)
     )

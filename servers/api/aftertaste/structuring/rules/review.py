@@ -6,8 +6,9 @@ from aftertaste.structuring.rules.opinions.attachment import attach_opinions
 from aftertaste.structuring.rules.opinions.verdicts import judge_dishes
 from aftertaste.structuring.rules.ratings.assignment import assign_ratings
 from aftertaste.structuring.rules.ratings.mentions import find_rating_mentions
-from aftertaste.structuring.rules.remarks import capitalize_first_letter, collect_notes, list_dishes
+from aftertaste.structuring.rules.remarks import collect_notes, list_dishes
 from aftertaste.structuring.rules.restaurant.selection import find_restaurant
+from aftertaste.structuring.rules.text.capitals import capitalize_first_letter
 from aftertaste.structuring.rules.text.lexicon import PhraseIndex, index_known_dishes
 from aftertaste.structuring.rules.text.phrases import split_phrases
 from aftertaste.structuring.rules.text.tags import Tag
@@ -21,7 +22,8 @@ from aftertaste.structuring.schemas import StructureRequest
 def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, object]:
     """Return the response's fields, unvalidated, or no field if the text is not a review."""
     known_dishes = index_known_dishes(request.known_dishes, lexicon)
-    transcript = Transcript(request.transcript, lexicon, known_dishes)
+    text = request.transcript.lower() if request.transcript.isupper() else request.transcript
+    transcript = Transcript(text, lexicon, known_dishes)
 
     # Names and ratings are taken first, so that their words are not read as dishes or opinions.
     rating_mentions = find_rating_mentions(transcript)
@@ -42,7 +44,7 @@ def parse_review(request: StructureRequest, lexicon: PhraseIndex) -> dict[str, o
     mode = find_mode(transcript, name_spans[0] if name_spans else None)
 
     has_meal_cue = any(transcript.get_spans(tag) for tag in MODE_CUES)
-    has_opinion = bool(attachment.meal_opinions or attachment.topic_opinions)
+    has_opinion = any(opinion.verdict != "neutral" for opinion in attachment.topic_opinions)
     is_about_restaurant = restaurant is not None and (
         restaurant.is_known or has_opinion or has_meal_cue
     )

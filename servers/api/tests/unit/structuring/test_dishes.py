@@ -64,3 +64,27 @@ def test_does_not_take_a_dish_from_another_remark(get_verdicts, remark):
 
 def test_an_accompaniment_is_not_a_dish(get_verdicts):
     assert get_verdicts("The salmon with peas and mash was lovely.") == {"salmon": "liked"}
+
+
+def test_keeps_the_only_dish_when_the_rating_is_the_only_opinion(get_verdicts):
+    assert get_verdicts("Mapo tofu at Okapi, five stars.") == {"mapo tofu": "liked"}
+
+
+def test_finds_an_unlisted_dish_before_the_restaurant(get_verdicts):
+    assert get_verdicts("Kalakukko at Okapi Grill was great.") == {"kalakukko": "liked"}
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_verdicts"),
+    [
+        ("I had the cheeseburger and it was the best burger ever.", {"cheeseburger": "liked"}),
+        ("The nachos were a sad pile of cold cheese.", {"nachos": "disliked"}),
+    ],
+)
+def test_a_description_is_not_a_second_dish(get_verdicts, transcript, expected_verdicts):
+    assert get_verdicts(transcript) == expected_verdicts
+
+
+def test_restores_the_capitals_of_proper_words(parse_text):
+    review = parse_text("The spicy Thai BBQ ribs were great.")
+    assert review.dishes[0].name == "Spicy Thai BBQ ribs"

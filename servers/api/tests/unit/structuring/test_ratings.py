@@ -80,3 +80,7 @@ def test_the_stars_of_a_dish_decide_its_verdict(get_verdicts):
         "The soup gets five stars, the pie gets three, the salad gets one star."
     )
     assert verdicts == {"soup": "liked", "pie": "neutral", "salad": "disliked"}
+
+
+def test_a_rating_after_a_hedged_remark_is_the_visits(parse_exact_text):
+    assert parse_exact_text("the pie was a bit oddly four stars").rating == 4

@@ -31,3 +31,15 @@ def test_notes_omit_a_self_correction(parse_exact_text):
 def test_long_notes_are_shortened_to_the_limit(parse_exact_text):
     notes = parse_exact_text("Two stars. " + "The waiter was rude. " * 400).notes
     assert (len(notes), notes[-1]) == (4000, "…")
+
+
+def test_a_reason_includes_the_noun_that_completes_it(parse_text):
+    assert parse_text("The soup was swimming in oil.").skip == "soup (swimming in oil)"
+
+
+def test_notes_omit_a_bare_introduction(parse_exact_text):
+    assert parse_exact_text("Okay so quick bite at Okapi. The soup was good.").notes is None
+
+
+def test_notes_keep_a_short_verdict_on_the_visit(parse_exact_text):
+    assert parse_exact_text("Never again. Dinner at Okapi, one star.").notes == "Never again."

@@ -96,3 +96,33 @@ def test_stars_in_the_name_are_not_the_rating(parse_text):
         "The soup at Five Star Diner was bad.", known_restaurants=["Five Star Diner"]
     )
     assert review.rating is None
+
+
+@pytest.mark.parametrize(
+    ("transcript", "expected_name"),
+    [
+        ("Quick bite at Open Window, the wrap was good.", "Open Window"),
+        ("Four stars for Good Luck. The soup was great.", "Good Luck"),
+        ("The Lazy Lamb. The soup was cold. Two stars.", "Lazy Lamb"),
+        ("Late night at Evening Star, the soup was good.", "Evening Star"),
+    ],
+)
+def test_finds_a_name_made_of_ordinary_words(parse_text, transcript, expected_name):
+    assert parse_text(transcript).restaurant_name.removeprefix("The ") == expected_name
+
+
+@pytest.mark.parametrize(
+    "transcript",
+    ["Ordered from Okapi on Swiggy, the soup was good.", "We DoorDashed Okapi. The soup was good."],
+)
+def test_leaves_the_courier_out_of_the_name(parse_exact_text, transcript):
+    assert parse_exact_text(transcript).restaurant_name == "Okapi"
+
+
+def test_accepts_a_dish_word_as_a_name_after_at(parse_exact_text):
+    assert parse_exact_text("Dinner at Shiro. The soup was good.").restaurant_name == "Shiro"
+
+
+def test_does_not_match_a_known_name_by_its_venue_word(parse_text):
+    review = parse_text("Lunch at Zulu Kitchen, two stars.", known_restaurants=["Soup Kitchen"])
+    assert review.restaurant_name == "Zulu Kitchen"

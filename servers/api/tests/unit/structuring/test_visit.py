@@ -77,3 +77,8 @@ def test_a_day_in_the_restaurants_name_is_not_the_date(parse_text):
         "Lunch at Blue Monday, two stars.", recording_date=SUNDAY, known_restaurants=["Blue Monday"]
     )
     assert review.visit_date is None
+
+
+def test_capitalizes_the_names_of_people(parse_text):
+    review = parse_text("Takeaway for Mum and my friend Priya, the soup was good.")
+    assert review.for_whom == "Mum and my friend Priya"

@@ -11,6 +11,7 @@ from aftertaste.structuring.rules.dishes.status import (
     is_food,
 )
 from aftertaste.structuring.rules.opinions.reading import Opinion
+from aftertaste.structuring.rules.text.capitals import respell_proper_words
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.text.syntax import find_governor, find_listed_before, is_subject
 from aftertaste.structuring.rules.text.tags import Tag
@@ -98,4 +99,4 @@ def _format_name(transcript: Transcript, mention: Phrase, word_count: int) -> st
     """Quote the name, without the capital of a sentence or the verb in "the soup's great"."""
     name = transcript.get_name(mention.start, mention.start + word_count)
     starts_sentence = transcript.tokens[mention.start].boundary == Boundary.SENTENCE
-    return name.lower() if starts_sentence and name[1:].islower() else name
+    return respell_proper_words(name.lower() if starts_sentence and name[1:].islower() else name)

@@ -8,6 +8,8 @@ from aftertaste.structuring.rules.text.syntax import (
     find_lead_start,
     find_listed_after,
     find_listed_before,
+    find_restaurant_after,
+    find_subject,
     is_subject,
 )
 from aftertaste.structuring.rules.text.tags import (
@@ -48,6 +50,10 @@ def is_accompaniment(transcript: Transcript, previous: Phrase, mention: Phrase) 
     governor = find_governor(mention)
     if previous is NO_PHRASE or is_eaten(transcript, mention):
         return False
+    if _is_predicate_noun(previous, mention):
+        return True
+    if mention.find_previous(*QUALITY_TAGS).key == "of":
+        governor = mention.find_previous(*QUALITY_TAGS)  # "a pile of cold [cheese]"
     if not governor.has_tag(Tag.ACCOMPANIMENT):
         return _completes_description(transcript, mention) and find_copula(mention) is NO_PHRASE
     if governor.find_previous() is previous:
@@ -90,6 +96,8 @@ def is_food(transcript: Transcript, mention: Phrase) -> bool:
         return has_determiner or mention.find_next().has_tag(Tag.AND)
     if has_determiner:
         return _is_food_after_determiner(mention)
+    if find_copula(find_restaurant_after(mention)) is not NO_PHRASE:
+        return True
     copula = find_copula(mention)
     if copula is not NO_PHRASE:
         # "Sequoia is great" and "our server Denise was" are about a restaurant and a person.
@@ -112,7 +120,7 @@ def _is_food_after_determiner(mention: Phrase) -> bool:
     next_phrase = mention.find_next(*DEGREE_TAGS, across=Boundary.COMMA)
     return not governor.has_tag(Tag.PREPOSITION) and (
         next_phrase.has_tag(*OPINION_TAGS, Tag.SUBJECT_PRONOUN, Tag.RATING_LINK)
-        or mention.find_next(Tag.PREPOSITION).has_tag(Tag.RESTAURANT)
+        or find_restaurant_after(mention) is not NO_PHRASE
     )
 
 
@@ -123,6 +131,15 @@ def _completes_description(transcript: Transcript, mention: Phrase) -> bool:
         previous.end - 1, Tag.PREPOSITION, Tag.NEGATION, Tag.VERB
     )
     return previous.key in QUANTITY_WORDS or (previous.has_tag(*QUALITY_TAGS) and is_open_ended)
+
+
+def _is_predicate_noun(previous: Phrase, mention: Phrase) -> bool:
+    """Recognize "it was the best [burger]", which describes `previous` and is no new dish."""
+    adjective = mention.find_previous()
+    subject = find_subject(adjective)
+    has_article = adjective.find_previous(*DEGREE_TAGS).has_tag(Tag.DETERMINER)
+    is_about_previous = subject is previous or subject.has_tag(Tag.REFERENCE_PRONOUN)
+    return has_article and adjective.has_tag(*OPINION_TAGS) and is_about_previous
 
 
 def _is_eaten_by_stranger(transcript: Transcript, verb: Phrase) -> bool:

@@ -7,7 +7,12 @@ from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.dishes.collection import Dish
 from aftertaste.structuring.rules.opinions.reading import OPPOSITE_VERDICTS, Opinion
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
-from aftertaste.structuring.rules.text.syntax import LEAD_TAGS, find_copula, find_governor
+from aftertaste.structuring.rules.text.syntax import (
+    LEAD_TAGS,
+    find_copula,
+    find_governor,
+    find_restaurant_after,
+)
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.rules.text.tokenizer import Boundary
 
@@ -39,6 +44,8 @@ def judge_dishes(
             verdict = _guess_verdict(dish, previous_verdict, rating_verdict or meal_verdict)
         elif verdict is None and _is_ordered(dish):
             verdict = meal_verdict or (None if stated_words else rating_verdict) or "neutral"
+        elif verdict is None and len(dishes) == 1 and _is_served_at_restaurant(dish):
+            verdict = meal_verdict or rating_verdict
         if verdict:
             judged_dishes.append(JudgedDish(dish, verdict))
     return judged_dishes
@@ -116,6 +123,12 @@ def _is_ordered(dish: Dish) -> bool:
     if mention.has_tag(Tag.UNLISTED):
         return dish.is_eaten and mention.find_previous().key == "the"
     return dish.is_eaten and not _names_cuisine(mention)
+
+
+def _is_served_at_restaurant(dish: Dish) -> bool:
+    """Recognize "Ramen at Luca's, five stars", where no other dish is named."""
+    mention = dish.mentions[0]
+    return not mention.has_tag(Tag.UNLISTED) and find_restaurant_after(mention) is not NO_PHRASE
 
 
 def _names_cuisine(mention: Phrase) -> bool:

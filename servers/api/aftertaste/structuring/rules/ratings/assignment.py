@@ -34,7 +34,9 @@ def assign_ratings(
 ) -> int | None:
     """Set `Dish.rating` where a dish has its own stars, and return the rating of the visit."""
     candidates = _collect_candidates(transcript, phrases, mentions, dishes)
-    best = max(candidates, key=lambda candidate: _rank(transcript, candidate), default=None)
+    best = max(
+        candidates, key=lambda candidate: _rank_candidate(transcript, candidate), default=None
+    )
     if best and len(candidates) > 1 and _is_one_of_dish_ratings(transcript, best, dishes):
         best = None
     for candidate in candidates:
@@ -110,7 +112,9 @@ def _has_opinion(mention: Phrase, dishes: dict[Phrase, Dish]) -> bool:
     return mention in dishes and bool(dishes[mention].opinions)
 
 
-def _rank(transcript: Transcript, candidate: _Candidate) -> tuple[bool, bool, bool, bool, int]:
+def _rank_candidate(
+    transcript: Transcript, candidate: _Candidate
+) -> tuple[bool, bool, bool, bool, int]:
     """Order candidates by how deliberately each rates the visit. The later one wins a tie."""
     phrase = candidate.phrase
     previous = phrase.find_previous(Tag.ADVERB)

@@ -15,9 +15,10 @@ def find_owner(rating: Phrase, has_other_ratings: bool) -> Phrase:
             return owner
 
     # The adjective in "is a solid five" is part of the rating, unlike in "is solid five stars".
-    has_adjective = rating.find_previous().find_previous().key in ("a", "an")
+    adjective = rating.find_previous()
+    has_adjective = adjective.find_previous().key in ("a", "an") and not adjective.has_tag(Tag.NOUN)
     skipped_tags = (Tag.LIKED, Tag.ADJECTIVE) if has_adjective else ()
-    previous = rating.find_previous(*DEGREE_TAGS, Tag.DETERMINER, Tag.COLLECTIVE, *skipped_tags)
+    previous = rating.find_previous(Tag.ADVERB, Tag.DETERMINER, Tag.COLLECTIVE, *skipped_tags)
     governor = find_governor(previous)
     if previous.has_tag(Tag.DISH_MENTION):  # "give the tofu five"
         is_given = (

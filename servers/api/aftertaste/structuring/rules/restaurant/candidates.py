@@ -1,23 +1,20 @@
-"""Collects the possible restaurant names: known ones, capitalized runs and uncased runs."""
+"""Collects the possible restaurant names: known ones and capitalized runs."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass
 
 from aftertaste.structuring.rules.restaurant.capitalized_names import find_capitalized_spans
-from aftertaste.structuring.rules.restaurant.evidence import OPENING_WORD_COUNT, score_form
+from aftertaste.structuring.rules.restaurant.evidence import score_form
 from aftertaste.structuring.rules.restaurant.known_names import (
     EXACT_SIMILARITY,
     KnownNames,
     NameMatch,
 )
+from aftertaste.structuring.rules.restaurant.name_starts import find_name_starts
 from aftertaste.structuring.rules.restaurant.ordinary_speech import (
     has_only_food,
     is_listed_phrase,
     is_ordinary_speech,
-)
-from aftertaste.structuring.rules.restaurant.uncased_names import (
-    find_name_starts,
-    find_uncased_spans,
 )
 from aftertaste.structuring.rules.text.tags import FOOD_WORD_TAGS, OPINION_TAGS, Tag
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
@@ -51,7 +48,7 @@ def propose_candidates(
     capitalized_by_index = {index: span for span in capitalized_spans for index in span.indexes}
     starts = find_name_starts(transcript, rating_spans)
 
-    fuzzy_starts = sorted({*starts, *capitalized_by_index, *range(OPENING_WORD_COUNT)})
+    fuzzy_starts = sorted({*starts, *capitalized_by_index})
     for match in known_names.find_matches(transcript, fuzzy_starts):
         capitalized_span = capitalized_by_index.get(match.span.start)
         if capitalized_span is None or _agrees_with_capitals(transcript, match, capitalized_span):
@@ -61,28 +58,6 @@ def propose_candidates(
         if is_ordinary_speech(transcript, span):
             capital_score = 0.0
         yield NameCandidate(span, capital_score + score_form(transcript, span))
-    for span in find_uncased_spans(transcript, starts, rating_spans):
-        if is_listed_phrase(transcript, span) or is_ordinary_speech(transcript, span):
-            continue
-        inner_spans = [
-            capitalized_by_index[index] for index in span.indexes if index in capitalized_by_index
-        ]
-        if not inner_spans:
-            yield NameCandidate(span, score_form(transcript, span))
-        elif _is_partly_capitalized(transcript, span, inner_spans[0]):
-            yield NameCandidate(span, CAPITALIZED_SCORE + score_form(transcript, span))
-
-
-def _is_partly_capitalized(transcript: Transcript, span: Span, inner_span: Span) -> bool:
-    """Recognize "Cedar and sumac": a recognizer capitalizes only the words it takes for names."""
-    ends_clause = bool(transcript.get_token(span.end).boundary) or transcript.is_followed_by(
-        span.end, Tag.DETERMINER, Tag.SUBJECT_PRONOUN, Tag.NUMBER, Tag.NAME_AFTER
-    )
-    return (
-        len(inner_span.indexes) == 1 < len(span.indexes)
-        and ends_clause
-        and not transcript.has_word_tag(span.end - 1, Tag.UNNAMED_VENUE, Tag.DISH)
-    )
 
 
 def _agrees_with_capitals(transcript: Transcript, match: NameMatch, capitalized_span: Span) -> bool:

@@ -47,7 +47,7 @@ def _starts_name(transcript: Transcript, index: int) -> bool:
     if not _is_capitalized(transcript, index):
         return False
     if transcript.tokens[index].boundary < Boundary.SENTENCE:
-        return not transcript.has_word_tag(index, Tag.WEEKDAY, Tag.MONTH)
+        return not transcript.has_word_tag(index, Tag.WEEKDAY, Tag.MONTH, Tag.TAKEAWAY)
     # Every sentence starts with a capital, so it shows a name only if the next word has one too.
     if _find_end(transcript, index) == index + 1:
         return False
@@ -79,10 +79,11 @@ def _find_end(transcript: Transcript, start: int) -> int:
 
 
 def _starts_other_noun(transcript: Transcript, index: int) -> bool:
-    """Recognize what follows the link word in "Luca's on Main Street" and "Luca's and Mum"."""
+    """Recognize what follows the link word in "Luca's on Main Street" or "on Deliveroo"."""
     return (
         transcript.has_word_tag(index + 1, Tag.STREET)
         or transcript.has_word_tag(index, Tag.PERSON)
+        or transcript.find_end(index, Tag.TAKEAWAY) is not None
         or (transcript.tokens[index - 1].key == "the" and transcript.has_word_tag(index, Tag.DISH))
     )
 

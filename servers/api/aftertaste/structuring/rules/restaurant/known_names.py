@@ -14,6 +14,7 @@ from aftertaste.structuring.word_lists import read_sections
 
 EXACT_SIMILARITY = 100.0
 MIN_SIMILARITY = 79.0
+MIN_SIMILARITY_WITHOUT_VENUE = 65.0
 MIN_FUZZY_NAME_LENGTH = 5
 MAX_FUZZY_START_COUNT = 200
 VENUE_WORDS = frozenset(read_sections("restaurant_cues.txt")[Tag.VENUE])
@@ -87,10 +88,11 @@ class KnownNames:
         similarities = (spelling + sound) / 2
         return [
             NameMatch(span, names[name_index], float(row[name_index]))
-            for span, row, name_index in zip(
-                spans, similarities, similarities.argmax(axis=1), strict=True
+            for span, keys, row, name_index in zip(
+                spans, span_keys, similarities, similarities.argmax(axis=1), strict=True
             )
             if row[name_index] >= MIN_SIMILARITY
+            and not _shares_only_venue(keys, name_keys[name_index])
             and len(_encode_spelling(name_keys[name_index])) >= MIN_FUZZY_NAME_LENGTH
         ]
 
@@ -103,6 +105,14 @@ class KnownNames:
             if name_keys[:-1] == short_keys and name_keys[-1] in VENUE_WORDS
         ]
         return names[0] if len(names) == 1 else None
+
+
+def _shares_only_venue(keys: list[str], name_keys: list[str]) -> bool:
+    """Recognize that "thai kitchen" and "kitchen" are not a mishearing of "Soup Kitchen"."""
+    if keys[-1] != name_keys[-1] or keys[-1] not in VENUE_WORDS:
+        return False
+    similarity = fuzz.ratio(_encode_sound(keys[:-1]), _encode_sound(name_keys[:-1]))
+    return similarity < MIN_SIMILARITY_WITHOUT_VENUE
 
 
 def _list_spans(transcript: Transcript, start: int) -> Iterator[Span]:

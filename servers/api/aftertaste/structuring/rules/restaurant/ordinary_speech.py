@@ -33,6 +33,8 @@ def is_listed_phrase(transcript: Transcript, span: Span) -> bool:
     start = span.start + (transcript.tokens[span.start].key == "the")
     tags = transcript.get_tags(start, span.end)
     starts_longer_dish = (transcript.find_end(start, Tag.DISH) or 0) > span.end
+    if _follows_at(transcript, start):
+        tags -= {Tag.DISH}  # "at Shiro"
     return starts_longer_dish or not tags.isdisjoint(NON_NAME_TAGS)
 
 
@@ -87,7 +89,7 @@ def _is_one_word_name(transcript: Transcript, index: int) -> bool:
     has_article = transcript.include_article(index) < index  # "the anchor"
     return (
         (is_capitalized or has_article or _follows_at(transcript, index))
-        and transcript.has_word_tag(index, Tag.NOUN, Tag.VENUE, Tag.FOOD, Tag.FLAVORING)
+        and transcript.has_word_tag(index, Tag.NOUN, Tag.VENUE, Tag.FLAVORING, *FOOD_HEAD_TAGS)
         and not transcript.has_word_tag(index, *COMMON_NOUN_TAGS, *OPINION_TAGS)
     )
 

@@ -9,13 +9,14 @@ from aftertaste.structuring.rules.restaurant.candidates import (
 )
 from aftertaste.structuring.rules.restaurant.evidence import score_context
 from aftertaste.structuring.rules.restaurant.known_names import KnownNames
+from aftertaste.structuring.rules.restaurant.uncased_names import find_uncased_name
+from aftertaste.structuring.rules.text.capitals import capitalize_restaurant
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
-from aftertaste.structuring.word_lists import read_sections
 
 MIN_SCORE = 3.0
+MIN_CERTAIN_MATCH_SCORE = 4.0
 MAX_CORRECTION_DISTANCE = 3
-LINK_WORDS = frozenset(read_sections("grammar.txt")[Tag.NAME_LINK])
 
 
 @dataclass(frozen=True, slots=True)
@@ -33,15 +34,18 @@ def find_restaurant(
     known_names = KnownNames(known_restaurants)
     candidates = list(propose_candidates(transcript, rating_spans, known_names))
     best = _choose_candidate(transcript, candidates, {span.start for span in rating_spans})
+    if best is None or _may_be_incomplete(best):
+        best = _choose_uncased_name(transcript, rating_spans, best)
     if best is None:
         return None
+    spoken_name = transcript.get_text(best.span.start, best.span.end)
     keys = transcript.get_keys(best.span.start, best.span.end)
     known_name = best.known_name or known_names.complete_name(keys)
     known_spans = [
         candidate.span for candidate in candidates if candidate.score >= KNOWN_NAME_SCORE
     ]
     return Restaurant(
-        name=known_name or _format_name(transcript, best.span),
+        name=known_name or capitalize_restaurant(spoken_name),
         is_known=known_name is not None,
         name_spans=[best.span, *known_spans],
     )
@@ -67,6 +71,25 @@ def _choose_candidate(
     return max(scores, key=get_rank, default=None)
 
 
+def _may_be_incomplete(candidate: NameCandidate) -> bool:
+    """Recognize one capitalized word, and a known name that matches only approximately."""
+    if candidate.known_name:
+        return candidate.score < MIN_CERTAIN_MATCH_SCORE
+    return len(candidate.span.indexes) == 1
+
+
+def _choose_uncased_name(
+    transcript: Transcript, rating_spans: list[Span], partial: NameCandidate | None
+) -> NameCandidate | None:
+    """Find a name without capitals, or one that extends `partial`: "Cedar [and sumac]"."""
+    span = find_uncased_name(transcript, rating_spans)
+    if span is None or _is_other_restaurant(transcript, span):
+        return partial
+    if partial and not set(partial.span.indexes) < set(span.indexes):
+        return partial
+    return NameCandidate(span, MIN_SCORE)
+
+
 def _is_other_restaurant(transcript: Transcript, span: Span) -> bool:
     start = transcript.include_article(span.start)
     if transcript.is_followed_by(span.end, Tag.OTHER_NAME_AFTER):
@@ -82,15 +105,4 @@ def _is_corrected(transcript: Transcript, span: Span) -> bool:
     cue_end = span.end + MAX_CORRECTION_DISTANCE
     return transcript.find_end(span.end, Tag.CORRECTION) is not None or (
         transcript.has_phrase_between(span.end, cue_end, Tag.STRONG_CORRECTION)
-    )
-
-
-def _format_name(transcript: Transcript, span: Span) -> str:
-    """Keep the writer's capitals, or add them if the first or the last word has none."""
-    words = transcript.get_text(span.start, span.end).split()
-    if not words[0].islower() and not words[-1].islower():
-        return " ".join(words)
-    return " ".join(
-        word.capitalize() if word.islower() and (index == 0 or word not in LINK_WORDS) else word
-        for index, word in enumerate(words)
     )

@@ -46,6 +46,13 @@ def find_subject(predicate: Phrase) -> Phrase:
     return copula.find_previous(Tag.AUXILIARY, Tag.COLLECTIVE, across=Boundary.COMMA)
 
 
+def find_restaurant_after(mention: Phrase) -> Phrase:
+    """Return the name in "the soup at Luca's", or NO_PHRASE."""
+    preposition = mention.find_next()
+    name = preposition.find_next(Tag.DETERMINER)
+    return name if preposition.key in ("at", "from") and name.has_tag(Tag.RESTAURANT) else NO_PHRASE
+
+
 def find_listed_before(mention: Phrase) -> Phrase:
     """Return the dish mention that `mention` follows in a list, or NO_PHRASE."""
     previous = mention.find_previous(*LEAD_TAGS, Tag.AND, across=Boundary.COMMA)

@@ -9,10 +9,12 @@ from aftertaste.structuring.word_lists import read_sections
 
 SENTENCE_MARKS = ".!?\n。！？"
 COMMA_MARKS = ",;:()—–…、，"
+EMOJI_RANGES = "\u2600-\u27bf\u2b50\ufe0f\U0001f300-\U0001faff"
+COMMA_PATTERN = re.compile(f"[{re.escape(COMMA_MARKS)}{EMOJI_RANGES}]")
 OTHER_SEPARATORS = '"“”‘«»[]{}<>*_~|\\/=+&#$£€%-'
 WORD_PATTERN = re.compile(
     rf"\d+(?:[.:]\d+)+|&|(?<=\d)/(?=\d)"
-    rf"|[^\s{re.escape(SENTENCE_MARKS + COMMA_MARKS + OTHER_SEPARATORS)}]+"
+    rf"|[^\s{re.escape(SENTENCE_MARKS + COMMA_MARKS + OTHER_SEPARATORS)}{EMOJI_RANGES}]+"
 )
 TITLE_ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st"})
 REWRITES = {"/": ["out", "of"]} | {
@@ -92,4 +94,4 @@ def _classify_gap(gap: str) -> Boundary:
         return Boundary.COMMA
     if any(mark in gap for mark in SENTENCE_MARKS):
         return Boundary.SENTENCE
-    return Boundary.COMMA if any(mark in gap for mark in COMMA_MARKS) else Boundary.NONE
+    return Boundary.COMMA if COMMA_PATTERN.search(gap) else Boundary.NONE

@@ -31,6 +31,9 @@ class Span:
     def indexes(self) -> range:
         return range(self.start, self.end)
 
+    def overlaps(self, other: "Span") -> bool:
+        return self.start < other.end and other.start < self.end
+
 
 class Transcript:
     """Answers which phrases start or end at a token index. Any index may be passed."""
@@ -71,6 +74,12 @@ class Transcript:
 
     def get_tags(self, start: int, end: int) -> frozenset[Tag]:
         return self._tags_by_start[start].get(end, frozenset())
+
+    def get_tags_starting_at(self, start: int) -> frozenset[Tag]:
+        return frozenset().union(*self._tags_by_start[start].values())
+
+    def get_tags_ending_at(self, end: int) -> frozenset[Tag]:
+        return frozenset().union(*self._tags_by_end[end].values())
 
     def get_spans(self, tag: Tag) -> list[Span]:
         return self._spans_by_tag[tag]

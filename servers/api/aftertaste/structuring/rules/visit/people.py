@@ -1,5 +1,6 @@
 """Reads whom the meal was for."""
 
+from aftertaste.structuring.rules.text.capitals import capitalize_people
 from aftertaste.structuring.rules.text.syntax import LEAD_TAGS
 from aftertaste.structuring.rules.text.tags import OPINION_VERB_TAGS, PERSON_TAGS, Tag
 from aftertaste.structuring.rules.text.transcript import Span, Transcript
@@ -16,7 +17,7 @@ def find_for_whom(transcript: Transcript, name_spans: list[Span]) -> str | None:
         for cue in transcript.get_spans(tag):
             people = _find_people(transcript, cue.end)
             if people and restaurant_indexes.isdisjoint(people.indexes):
-                return transcript.get_name(people.start, people.end)
+                return capitalize_people(transcript.get_name(people.start, people.end))
     return None
 
 
