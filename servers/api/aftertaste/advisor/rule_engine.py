@@ -5,19 +5,20 @@ from collections.abc import Callable, Sequence
 from fastapi.concurrency import run_in_threadpool
 
 from aftertaste.advisor.answers import dishes, people, rankings, restaurant, unanswered, visits
-from aftertaste.advisor.answers.intents import Intent, classify_question
+from aftertaste.advisor.answers.intents import Intent, asks_about_event, classify_question
 from aftertaste.advisor.answers.scope import Scope, build_scope
 from aftertaste.advisor.engine import AdvisorQuery, Reply, join_replies
 from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.advisor.question.subjects import UnknownTerm
-from aftertaste.history.grammar import format_date, join_sentences
+from aftertaste.history.grammar import format_date, format_stars, join_sentences
 from aftertaste.history.ratings import describe_average
 from aftertaste.history.records import RestaurantRecord
+from aftertaste.name_key import build_name_key
 
 
 def list_closed_restaurants(scope: Scope) -> Reply:
     if not scope.closed_restaurants:
-        return Reply(scope.introduce("You haven’t marked any place as closed."))
+        return Reply(scope.prefix_restrictions("You haven’t marked any place as closed."))
     return Reply("", closed_restaurants=scope.closed_restaurants)
 
 
@@ -86,6 +87,8 @@ def build_reply(query: AdvisorQuery) -> Reply:
     ignored = next((term for term in question.unknown_terms if term.role != "other"), None)
     if ignored is None:
         return reply
+    if intent == Intent.RECOMMENDATION and asks_about_event(question):
+        return unanswered.report_unknown_subject(ignored)
     caveat = unanswered.search_skip_notes(scope, [ignored]) or Reply(
         unanswered.write_caveat(ignored)
     )
@@ -108,9 +111,15 @@ def answer_about_closed(query: AdvisorQuery) -> Reply:
     history = None
     if len(named) == 1:
         date = format_date(named[0].latest_visit.date, question.current_date)
-        occasion = date if len(named[0].visits) == 1 else f"the last {date}"
-        history = f"You gave it {describe_average(named[0])}, {occasion}."
-    alternative = find_alternative(query.open_restaurants, question.get_identifiers("dish"))
+        if len(named[0].visits) == 1:
+            history = f"You gave it {format_stars(named[0].latest_visit.rating)} {date}."
+        else:
+            history = f"You gave it {describe_average(named[0])}, the last {date}."
+    area_keys = question.get_identifiers("area")
+    nearby = [r for r in query.open_restaurants if build_name_key(r.area or "") in area_keys]
+    alternative = find_alternative(
+        nearby or query.open_restaurants, question.get_identifiers("dish")
+    )
     if alternative is None:
         return Reply(history or "")
     return Reply(join_sentences(history, alternative.text), alternative.restaurant_ids)
@@ -120,7 +129,7 @@ def find_alternative(
     restaurants: Sequence[RestaurantRecord], dish_keys: frozenset[str]
 ) -> Reply | None:
     if liked := dishes.rank_served_dishes(dishes.collect_dishes(restaurants, dish_keys), "liked"):
-        return dishes.build_reply(f"Try {liked[0].describe()} instead.", liked[:1])
+        return dishes.build_reply(f"Try {liked[0].format_name()} instead.", liked[:1])
     best = next(filter(rankings.is_good, rankings.rank_restaurants(restaurants)), None)
     if best is None:
         return None

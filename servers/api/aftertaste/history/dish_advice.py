@@ -9,8 +9,8 @@ from collections.abc import Iterable
 from aftertaste.history.grammar import (
     add_article,
     format_all,
-    format_count,
     format_number,
+    format_times,
     join_phrases,
 )
 from aftertaste.history.notes import quote_current_skip_note, quote_dish_note
@@ -23,6 +23,7 @@ VERDICT_VERBS: dict[Verdict, str] = {
     "neutral": "found so-so",
     "disliked": "disliked",
 }
+VERDICT_OUTCOMES: dict[Verdict, str] = {"liked": "a hit", "neutral": "so-so", "disliked": "a miss"}
 
 
 def list_dishes(dishes: Iterable[DishRecord]) -> str:
@@ -34,13 +35,19 @@ def describe_frequency(dish: DishRecord) -> str:
     entry_count = len(dish.entries)
     verdict_count = dish.count_verdict(dish.verdict)
     if entry_count == 1:
-        return "on your one try"
+        return "last time"
     if verdict_count == entry_count:
         return format_all(entry_count, "time")
     if verdict_count == 1:
         return "last time, though not before"
-    times = format_count(verdict_count, "time")
-    return f"{times} out of {format_number(entry_count)}, including the last"
+    times = format_times(verdict_count)
+    share = f"{times} out of {format_number(entry_count)}"
+    return share if verdict_count * 2 > entry_count else f"last time, but only {share}"
+
+
+def describe_outcome(dish: DishRecord) -> str:
+    """Return a phrase such as "a hit all three times"."""
+    return f"{VERDICT_OUTCOMES[dish.verdict]} {describe_frequency(dish)}"
 
 
 def describe_verdicts(dish: DishRecord) -> str:

@@ -2,13 +2,15 @@
 
 import re
 
-from aftertaste.history.records import DishRecord, RestaurantRecord, Visit
+from aftertaste.history.records import DishEntry, DishRecord, RestaurantRecord, Visit
 from aftertaste.name_key import build_name_key
 
-MAX_QUOTE_LENGTH = 100
+MAX_QUOTE_LENGTH = 60
 RECENT_VISIT_COUNT = 3
 SENTENCE_END_PATTERN = re.compile(r"(?<=\w{3})[.!?]+\s|[\n。]")
-CONNECTIVE_WORDS = frozenset({"the", "and", "skip", "avoid"})
+CONNECTIVE_WORDS = frozenset({"the", "and", "skip", "avoid", "again", "next", "time", "get"})
+# Structuring prefills `worked` and `skip` in this form: "soup (cold, salty), pie".
+DISH_REASON_PATTERN = re.compile(r"([^,()]{1,100})\(([^()]+)\)")
 
 
 def quote_note(note: str | None) -> str | None:
@@ -21,9 +23,21 @@ def quote_note(note: str | None) -> str | None:
 
 
 def is_dish_list(note: str, dish_keys: list[str]) -> bool:
-    """Return whether `note` holds nothing beyond words of `dish_keys`."""
+    """Return whether `note` holds nothing beyond words of `dish_keys` and their reasons."""
     dish_words = {word for key in dish_keys for word in key.split()}
-    return set(build_name_key(note).split()) <= dish_words | CONNECTIVE_WORDS
+    names = DISH_REASON_PATTERN.sub(r"\1", note)
+    return set(build_name_key(names).split()) <= dish_words | CONNECTIVE_WORDS
+
+
+def find_reason(visit: Visit, entry: DishEntry) -> str | None:
+    """Return the dish's own note, or else its reason in the visit's `worked` or `skip`."""
+    remark = {"liked": visit.worked, "disliked": visit.skip}.get(entry.verdict) or ""
+    reasons = (
+        reason
+        for name, reason in DISH_REASON_PATTERN.findall(remark)
+        if build_name_key(name) == entry.key
+    )
+    return entry.note or next(reasons, None)
 
 
 def quote_skip_note(visit: Visit) -> str | None:
@@ -36,7 +50,11 @@ def quote_skip_note(visit: Visit) -> str | None:
 
 def quote_dish_note(dish: DishRecord) -> str | None:
     """Quote the newest note that accompanies the current verdict of `dish`."""
-    notes = (quote_note(entry.note) for _, entry in dish.entries if entry.verdict == dish.verdict)
+    notes = (
+        quote_note(find_reason(visit, entry))
+        for visit, entry in dish.entries
+        if entry.verdict == dish.verdict
+    )
     return next(filter(None, notes), None)
 
 

@@ -66,25 +66,21 @@ def write_trend_sentence(restaurant: RestaurantRecord) -> str:
     ratings = [visit.rating for visit in restaurant.visits]
     noun = get_visit_noun(restaurant)
     if len(ratings) == 1:
-        return f"You gave your one {noun} {format_stars(ratings[0])}."
+        return f"You gave it {format_stars(ratings[0])} on your only {noun}."
     if len(set(ratings)) == 1:
         return f"You gave it {format_stars(ratings[0])} on {format_all(len(ratings), noun)}."
     trend = find_trend(restaurant)
     if trend is None:
         if max(ratings) - min(ratings) == 1:
-            return f"Your ratings are steady, at {describe_average(restaurant)}."
-        return (
-            f"Your ratings have ranged from {min(ratings)} to {max(ratings)}, averaging "
-            f"{describe_average(restaurant)}, with {ratings[0]} last time."
-        )
+            return f"Your ratings are steady at {format_average(restaurant.average_rating)} stars."
+        spread = f"{min(ratings)} to {max(ratings)} stars"
+        return f"Your ratings range from {spread}, with {ratings[0]} last time."
     verb = "climbed" if trend.change > 0 else "slipped"
     if len(ratings) == 2:
         return f"Your rating {verb} from {format_stars(ratings[1])} to {ratings[0]} last time."
+    is_single = trend.recent_count == 1
     recent = (
-        f"{ratings[0]} last time"
-        if trend.recent_count == 1
-        else f"{format_average(trend.recent_rating)} over the last "
-        f"{format_count(trend.recent_count, noun)}"
+        f"{ratings[0]} last time" if is_single else f"{format_average(trend.recent_rating)} lately"
     )
     earlier = format_average(trend.earlier_rating)
-    return f"Your ratings have {verb} from an average of {earlier} stars to {recent}."
+    return f"Your ratings have {verb} from {earlier} stars to {recent}."

@@ -1,15 +1,18 @@
-"""The built-in summary engine: one sentence each on ordering, skipping, people and ratings."""
+"""The built-in summary engine: one sentence each on ordering, skipping, people and ratings.
 
-from collections import defaultdict
+A summary sits above the dish table on a phone, so it names no dish twice and quotes one note.
+"""
+
+from collections.abc import Sequence
+from typing import NamedTuple
 
 from fastapi.concurrency import run_in_threadpool
 
 from aftertaste.history.dish_advice import (
     MAX_LISTED_DISHES,
+    describe_outcome,
     list_dishes,
     write_neutral_sentence,
-    write_order_sentence,
-    write_skip_sentence,
 )
 from aftertaste.history.grammar import (
     add_article,
@@ -18,12 +21,22 @@ from aftertaste.history.grammar import (
     join_phrases,
     join_sentences,
 )
-from aftertaste.history.notes import quote_note, quote_worked_note
+from aftertaste.history.notes import (
+    quote_current_skip_note,
+    quote_dish_note,
+    quote_note,
+    quote_worked_note,
+)
 from aftertaste.history.ratings import describe_average, get_visit_noun, write_trend_sentence
-from aftertaste.history.records import RestaurantRecord, filter_visits_by_people
+from aftertaste.history.records import DishRecord, RestaurantRecord, filter_visits_by_people
 
-MAX_PEOPLE = 2
-MAX_SENTENCES = 4
+MAX_DISHES_PER_SENTENCE = 2
+MAX_ADVICE_SENTENCES = 3
+
+
+class Favorite(NamedTuple):
+    person_name: str
+    dish: DishRecord
 
 
 class RuleSummaryEngine:
@@ -32,15 +45,20 @@ class RuleSummaryEngine:
 
 
 def write_summary(restaurant: RestaurantRecord) -> str:
+    liked = restaurant.rank_dishes("liked")
+    skip_quote = find_skip_quote(restaurant)
+    order_quote = quote_dish_note(liked[0]) if liked and not skip_quote else None
+    worked_quote = quote_worked_note(restaurant)
+    has_quote = bool(skip_quote or order_quote)
     # In order of priority; the rating sentence always follows.
     candidates = [
-        write_order_sentence(restaurant),
-        write_skip_sentence(restaurant),
-        write_people_sentence(restaurant),
-        write_worked_sentence(restaurant),
-        write_neutral_sentence(restaurant),
+        *write_order_sentences(liked, find_favorite(restaurant, liked), order_quote),
+        write_skip_sentence(restaurant.rank_dishes("disliked"), skip_quote),
+        f"What worked last time: {worked_quote}." if worked_quote and not has_quote else None,
     ]
-    sentences = [sentence for sentence in candidates if sentence][: MAX_SENTENCES - 1]
+    sentences = [sentence for sentence in candidates if sentence][:MAX_ADVICE_SENTENCES]
+    if len(sentences) < 2 and (neutral := write_neutral_sentence(restaurant)):
+        sentences.append(neutral)
     if not sentences:
         return join_sentences(write_trend_sentence(restaurant), write_latest_sentence(restaurant))
     return join_sentences(*sentences, write_trend_sentence(restaurant))
@@ -58,31 +76,55 @@ def write_closed_summary(restaurant: RestaurantRecord) -> str:
     )
 
 
-def write_people_sentence(restaurant: RestaurantRecord) -> str | None:
-    """Name each recent companion's best dish among those that are still liked."""
-    ranks = {dish.key: rank for rank, dish in enumerate(restaurant.rank_dishes("liked"))}
-    names_by_dish: dict[str, list[str]] = defaultdict(list)
-    person_count = 0
+def find_skip_quote(restaurant: RestaurantRecord) -> str | None:
+    disliked = restaurant.rank_dishes("disliked")
+    dish_quote = quote_dish_note(disliked[0]) if disliked else None
+    return dish_quote or quote_current_skip_note(restaurant)
+
+
+def find_favorite(restaurant: RestaurantRecord, liked: Sequence[DishRecord]) -> Favorite | None:
+    """Return the latest companion who had one of `liked`, if possible not the top dish."""
     for person in restaurant.people:
         [shared_meals] = filter_visits_by_people([restaurant], frozenset({person.key}))
-        liked = [dish for dish in shared_meals.rank_dishes("liked") if dish.key in ranks]
-        if liked:
-            # The first sentence already features the top dish.
-            dish = next((dish for dish in liked if ranks[dish.key] > 0), liked[0])
-            names_by_dish[add_article(dish.name)].append(person.name)
-            person_count += 1
-        if person_count == MAX_PEOPLE:
-            break
-    if not names_by_dish:
-        return None
-    (first_dish, first_names), *others = names_by_dish.items()
-    rest = "".join(f", and {dish} with {join_phrases(names)}" for dish, names in others)
-    return f"{capitalize_first(first_dish)} went down well with {join_phrases(first_names)}{rest}."
+        shared_keys = {dish.key for dish in shared_meals.rank_dishes("liked")}
+        for dish in [*liked[1:], *liked[:1]]:
+            if dish.key in shared_keys:
+                return Favorite(person.name, dish)
+    return None
 
 
-def write_worked_sentence(restaurant: RestaurantRecord) -> str | None:
-    quote = quote_worked_note(restaurant)
-    return f"What worked last time: {quote}." if quote else None
+def write_order_sentences(
+    liked: Sequence[DishRecord], favorite: Favorite | None, quote: str | None
+) -> list[str]:
+    if not liked:
+        return []
+    if favorite is None:
+        return [f"Order {list_advised_dishes(liked, quote)}."]
+    praise = f"went down well with {favorite.person_name}"
+    if favorite.dish is liked[0]:
+        return [f"Order {list_advised_dishes(liked[:1], quote)}, which {praise}."]
+    others = [dish for dish in liked if dish is not favorite.dish]
+    return [
+        f"Order {list_advised_dishes(others[:1], quote)}.",
+        f"{capitalize_first(add_article(favorite.dish.name))} {praise}.",
+    ]
+
+
+def write_skip_sentence(disliked: Sequence[DishRecord], quote: str | None) -> str | None:
+    if not disliked:
+        return f"Your note on what to skip says {quote}." if quote else None
+    if quote and not quote_dish_note(disliked[0]):
+        # The visit's skip note may be about any of its dishes, or about none.
+        return f"Skip {list_dishes(disliked[:MAX_DISHES_PER_SENTENCE])}; you noted {quote}."
+    return f"Skip {list_advised_dishes(disliked, quote)}."
+
+
+def list_advised_dishes(dishes: Sequence[DishRecord], quote: str | None) -> str:
+    """Name the first dishes. The very first gets `quote`, or its record if it has one."""
+    first, *others = dishes[:MAX_DISHES_PER_SENTENCE]
+    evidence = quote or (describe_outcome(first) if len(first.entries) > 1 else None)
+    name = f"{add_article(first.name)} ({evidence})" if evidence else add_article(first.name)
+    return join_phrases([name, *(add_article(dish.name) for dish in others)])
 
 
 def write_latest_sentence(restaurant: RestaurantRecord) -> str:

@@ -57,13 +57,13 @@ def is_correct(
     has_expected_citation = cited[0] in group.first_citation if cited else not group.first_citation
     answer = response.answer.casefold()
 
-    def contains(alternatives: str) -> bool:
+    def has_text(alternatives: str) -> bool:
         return any(text in answer for text in alternatives.casefold().split("|"))
 
     return (
         has_expected_citation
-        and all(map(contains, group.includes))
-        and not any(map(contains, group.excludes))
+        and all(map(has_text, group.includes))
+        and not any(map(has_text, group.excludes))
     )
 
 

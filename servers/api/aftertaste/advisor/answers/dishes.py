@@ -12,7 +12,7 @@ from aftertaste.advisor.answers.rankings import (
 from aftertaste.advisor.answers.scope import Scope
 from aftertaste.advisor.engine import Reply, join_replies
 from aftertaste.advisor.question.lexicon import Cue
-from aftertaste.history.dish_advice import VERDICT_VERBS, describe_frequency
+from aftertaste.history.dish_advice import VERDICT_OUTCOMES, VERDICT_VERBS, describe_outcome
 from aftertaste.history.grammar import (
     add_article,
     format_date,
@@ -20,24 +20,22 @@ from aftertaste.history.grammar import (
     join_phrases,
     join_sentences,
 )
-from aftertaste.history.notes import quote_skip_note
+from aftertaste.history.notes import quote_dish_note, quote_skip_note
 from aftertaste.history.records import DishRecord, RestaurantRecord
 from aftertaste.schemas import Verdict
 
 MAX_SUBJECTS = 3
-VERDICT_OUTCOMES: dict[Verdict, str] = {"liked": "a hit", "neutral": "so-so", "disliked": "a miss"}
 
 
 class ServedDish(NamedTuple):
     dish: DishRecord
     restaurant: RestaurantRecord
 
-    def describe(self) -> str:
+    def format_name(self) -> str:
         return f"{add_article(self.dish.name)} at {self.restaurant.name}"
 
-    def describe_with_evidence(self) -> str:
-        outcome = VERDICT_OUTCOMES[self.dish.verdict]
-        return f"{self.describe()}: {outcome} {describe_frequency(self.dish)}"
+    def format_name_with_evidence(self) -> str:
+        return f"{self.format_name()}: {describe_outcome(self.dish)}"
 
 
 def collect_dishes(
@@ -83,7 +81,7 @@ def list_top_dishes(scope: Scope, verdict: Verdict, opening: str, sequel: str) -
         return None
     first, *others = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
     text = join_sentences(
-        scope.introduce(f"{opening} {first.describe_with_evidence()}."),
+        scope.prefix_restrictions(f"{opening} {first.format_name_with_evidence()}."),
         f"{sequel} {list_served_dishes(others)}." if others else None,
     )
     return build_reply(text, [first, *others])
@@ -91,13 +89,13 @@ def list_top_dishes(scope: Scope, verdict: Verdict, opening: str, sequel: str) -
 
 def list_best_dishes(scope: Scope) -> Reply:
     reply = list_top_dishes(scope, "liked", "Your surest bet is", "Also worth reordering:")
-    return reply or Reply(scope.introduce("No dish is on your liked list yet."))
+    return reply or Reply(scope.prefix_restrictions("No dish is on your liked list yet."))
 
 
 def list_worst_dishes(scope: Scope) -> Reply:
     if reply := list_top_dishes(scope, "disliked", "Skip", "Also best avoided:"):
         return reply
-    no_dishes = Reply(scope.introduce("No dish is on your dislike list."))
+    no_dishes = Reply(scope.prefix_restrictions("No dish is on your dislike list."))
     if any(map(is_poor, scope.restaurants)):
         return join_replies([no_dishes, list_worst_restaurants(scope)])
     return no_dishes
@@ -106,12 +104,12 @@ def list_worst_dishes(scope: Scope) -> Reply:
 def list_most_ordered(scope: Scope) -> Reply:
     dishes = collect_dishes(scope.restaurants)
     if not dishes:
-        return Reply(scope.introduce("Your reviews don’t list any dishes yet."))
+        return Reply(scope.prefix_restrictions("Your reviews don’t list any dishes yet."))
     top = max(dishes, key=lambda served: len(served.dish.entries))
     if len(top.dish.entries) == 1:
-        return Reply(scope.introduce("You haven’t had any dish twice yet."))
-    text = f"You’ve had {top.describe()} most often: {format_times(len(top.dish.entries))}."
-    return build_reply(scope.introduce(text), [top])
+        return Reply(scope.prefix_restrictions("You haven’t had any dish twice yet."))
+    text = f"You’ve had {top.format_name()} most often: {format_times(len(top.dish.entries))}."
+    return build_reply(scope.prefix_restrictions(text), [top])
 
 
 def answer_about_dishes(scope: Scope) -> Reply:
@@ -135,29 +133,31 @@ def answer_about_dish(scope: Scope, keys: frozenset[str]) -> Reply:
         first, *others = liked[:2] + neutral[:1] + disliked[:1]
     others = others[: MAX_SUBJECTS - 1]
     text = join_sentences(
-        scope.introduce(write_dish_advice(first)),
+        scope.prefix_restrictions(write_dish_advice(first)),
         *(write_dish_aside(other, first) for other in others),
     )
     return build_reply(text, [first, *others])
 
 
 def write_dish_advice(served: ServedDish) -> str:
-    evidence = served.describe_with_evidence()
+    evidence = served.format_name_with_evidence()
     if served.dish.verdict == "liked":
         return f"Go for {evidence}."
     if served.dish.verdict == "neutral":
         return f"You can take or leave {evidence}."
     visit = served.dish.latest_visit
     is_only_dislike = sum(entry.verdict == "disliked" for entry in visit.dishes) == 1
-    quote = quote_skip_note(visit) if is_only_dislike else None
+    quote = quote_dish_note(served.dish) or (quote_skip_note(visit) if is_only_dislike else None)
     return f"Skip {evidence}. You noted {quote}." if quote else f"Skip {evidence}."
 
 
 def write_dish_aside(served: ServedDish, first: ServedDish) -> str:
     also = "also " if served.dish.verdict == first.dish.verdict else ""
+    is_same_restaurant = served.restaurant is first.restaurant
+    dish = f"{add_article(served.dish.name)} there" if is_same_restaurant else served.format_name()
     if served.dish.verdict == "neutral":
-        return f"You {also}found {served.describe()} so-so."
-    return f"You {also}{VERDICT_VERBS[served.dish.verdict]} {served.describe()}."
+        return f"You {also}found {dish} so-so."
+    return f"You {also}{VERDICT_VERBS[served.dish.verdict]} {dish}."
 
 
 def describe_dish_history(scope: Scope, dishes: Sequence[ServedDish]) -> Reply:
@@ -166,20 +166,20 @@ def describe_dish_history(scope: Scope, dishes: Sequence[ServedDish]) -> Reply:
     outcome = VERDICT_OUTCOMES[latest.dish.verdict]
     count = format_times(sum(len(served.dish.entries) for served in dishes))
     text = join_sentences(
-        f"You last had {latest.describe()} {date}: {outcome}.",
+        f"You last had {latest.format_name()} {date}: {outcome}.",
         f"You’ve ordered that {count} in all." if scope.question.has_cue(Cue.COUNT) else None,
     )
-    return build_reply(scope.introduce(text), [latest])
+    return build_reply(scope.prefix_restrictions(text), [latest])
 
 
 def report_missing_dish(scope: Scope, keys: frozenset[str]) -> Reply:
     """Answer about a dish that the reviews hold only outside the open restaurants in scope."""
     if closed := collect_dishes(scope.closed_restaurants, keys):
         text = f"You’ve only reviewed {add_article(closed[0].dish.name)} there."
-        return Reply(scope.introduce(text), [], [served.restaurant for served in closed])
+        return Reply(scope.prefix_restrictions(text), [], [served.restaurant for served in closed])
     named = scope.restaurants[:MAX_SUBJECTS] if scope.question.get_mentions("restaurant") else []
     location = f" at {join_phrases((r.name for r in named), 'or')}" if named else ""
     elsewhere = rank_served_dishes(collect_dishes(scope.all_restaurants, keys), "liked")[:1]
-    alternative = "".join(f", but you liked {served.describe()}" for served in elsewhere)
-    text = scope.introduce(f"You haven’t reviewed that dish{location}{alternative}.")
+    alternative = "".join(f", but you liked {served.format_name()}" for served in elsewhere)
+    text = scope.prefix_restrictions(f"You haven’t reviewed that dish{location}{alternative}.")
     return Reply(text, [*collect_ids(*named), *(served.restaurant.id for served in elsewhere)])

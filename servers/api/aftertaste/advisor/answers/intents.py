@@ -202,3 +202,8 @@ def asks_for_meal(question: Question) -> bool:
         cue_count = len({Cue.PLACE, Cue.EAT, Cue.ADVICE, Cue.POSITIVE}.intersection(question.cues))
         return cue_count > 1 or all(term.role == "qualifier" for term in question.unknown_terms)
     return False
+
+
+def asks_about_event(question: Question) -> bool:
+    """Return True for "where did we go for Easter?", which advice would not answer."""
+    return question.has_cue(Cue.PAST) and not question.has_cue(Cue.ADVICE, *JUDGEMENT_CUES)

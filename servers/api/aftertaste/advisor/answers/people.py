@@ -10,7 +10,7 @@ from aftertaste.advisor.answers.dishes import (
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH
 from aftertaste.advisor.answers.scope import Scope, get_person_names
 from aftertaste.advisor.engine import Reply, join_replies
-from aftertaste.history.grammar import capitalize_first, format_count, join_phrases, join_sentences
+from aftertaste.history.grammar import capitalize_first, join_phrases, join_sentences
 from aftertaste.history.records import filter_visits_by_people
 from aftertaste.schemas import Verdict
 
@@ -39,12 +39,11 @@ def describe_person(scope: Scope, keys: frozenset[str], verdict: Verdict) -> Rep
     if not dishes:
         return Reply(f"No dish is marked as {verdict} in your meals with {name}.")
     predicate = "went down well" if verdict == "liked" else "didn’t go down well"
-    meal_count = format_count(sum(len(restaurant.visits) for restaurant in restaurants), "meal")
     first = [served for served in dishes if served.restaurant is dishes[0].restaurant]
     others = [served for served in dishes if served.restaurant is not dishes[0].restaurant]
     sequel = "So did" if verdict == "liked" else "Nor did"
     text = join_sentences(
-        f"{list_served_dishes(first)} {predicate} with {name}, going by {meal_count}.",
+        f"{list_served_dishes(first)} {predicate} with {name}.",
         f"{sequel} {list_served_dishes(others)}." if others else None,
     )
     return build_reply(capitalize_first(text), dishes)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from aftertaste.advisor.answers.scope import Scope
+from aftertaste.advisor.answers.scope import Scope, is_about_past
 from aftertaste.advisor.engine import Reply
 from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.history.dish_advice import describe_frequency, write_order_sentence
@@ -10,6 +10,7 @@ from aftertaste.history.grammar import (
     add_article,
     format_average,
     format_date,
+    format_stars,
     join_phrases,
     join_sentences,
 )
@@ -66,9 +67,9 @@ def recommend_restaurant(scope: Scope) -> Reply:
     best, *others = rank_restaurants(scope.restaurants)
     if not is_good(best):
         text = f"Nothing has won you over lately. The closest is {best.name}"
-        return Reply(scope.introduce(f"{text}: {describe_rating(best)}."), [best.id])
+        return Reply(scope.prefix_restrictions(f"{text}: {describe_rating(best)}."), [best.id])
     verb = "Order from" if is_takeaway_only(best) else "Go to"
-    sentence = scope.introduce(f"{verb} {best.name}: {describe_case(best)}.")
+    sentence = scope.prefix_restrictions(f"{verb} {best.name}: {describe_case(best)}.")
     second = next(filter(is_good, others), None)
     if second is None:
         return Reply(sentence, [best.id])
@@ -85,20 +86,23 @@ def list_best_restaurants(scope: Scope) -> Reply:
     by_rating = scope.question.has_cue(Cue.RATING)
     if by_rating:
         ranked.sort(key=lambda restaurant: restaurant.average_rating, reverse=True)
-    best, *others = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
+    chosen = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
     if not scope.question.list_length:
-        others = list(filter(is_good, others))
+        chosen = list(filter(is_good, chosen)) or chosen[:1]
+    # The answer quotes the averages, so its order follows them.
+    best, *others = sorted(chosen, key=lambda r: r.average_rating, reverse=True)
     title = "highest-rated place" if by_rating else "top place"
     has_better_closed = any(
         r.average_rating > best.average_rating for r in scope.closed_restaurants
     )
     qualifier = " still open" if has_better_closed else ""
-    tense = "was" if scope.question.period else "is"
-    sequel = "Next" if by_rating else "Next, on recent form,"
+    tense = "was" if scope.question.period and is_about_past(scope.question) else "is"
     verb = "comes" if len(others) == 1 else "come"
     text = join_sentences(
-        scope.introduce(f"Your {title}{qualifier} {tense} {best.name}: {describe_case(best)}."),
-        f"{sequel} {verb} {list_with_ratings(others)}." if others else None,
+        scope.prefix_restrictions(
+            f"Your {title}{qualifier} {tense} {best.name}: {describe_case(best)}."
+        ),
+        f"Next {verb} {list_with_ratings(others)}." if others else None,
     )
     return Reply(text, collect_ids(best, *others))
 
@@ -111,6 +115,7 @@ def list_worst_restaurants(scope: Scope) -> Reply:
     worst, *others = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
     if not scope.question.list_length:
         others = list(filter(is_poor, others))
+    others.sort(key=lambda restaurant: restaurant.average_rating)
     if not is_poor(worst):
         opening = f"Nowhere stands out as one to avoid. Your lowest is {worst.name}"
     else:
@@ -119,7 +124,7 @@ def list_worst_restaurants(scope: Scope) -> Reply:
     dish = f", and you disliked {add_article(disliked[0].name)}" if disliked else ""
     quote = quote_current_skip_note(worst)
     text = join_sentences(
-        scope.introduce(f"{opening}: {describe_rating(worst)}{dish}."),
+        scope.prefix_restrictions(f"{opening}: {describe_rating(worst)}{dish}."),
         f"You noted {quote}." if quote else None,
         f"Also near the bottom: {list_with_ratings(others)}." if others else None,
     )
@@ -134,16 +139,18 @@ def list_lapsed_restaurants(scope: Scope) -> Reply:
     worthwhile = list(filter(is_good, lapsed))
     first, *others = (worthwhile or lapsed or oldest_first)[:DEFAULT_LIST_LENGTH]
     date = format_date(first.latest_visit.date, today)
+    is_single = len(first.visits) == 1
+    stars = format_stars(first.latest_visit.rating) if is_single else describe_rating(first)
     if not lapsed:
         text = f"You’ve been everywhere in the past month. The longest gap is {first.name}, {date}."
-        return Reply(scope.introduce(text), [first.id])
+        return Reply(scope.prefix_restrictions(text), [first.id])
     if not worthwhile:
-        text = f"You last tried {first.name} {date}, but you only gave it {describe_rating(first)}."
-        return Reply(scope.introduce(text), [first.id])
+        text = f"You last tried {first.name} {date}, but you only gave it {stars}."
+        return Reply(scope.prefix_restrictions(text), [first.id])
     text = join_sentences(
-        scope.introduce(
+        scope.prefix_restrictions(
             f"You’re due a return to {first.name}: your last {get_visit_noun(first)} was {date}, "
-            f"and you gave it {describe_rating(first)}."
+            f"and you gave it {stars}."
         ),
         f"It’s also been a while since {list_with_ratings(others)}." if others else None,
     )

@@ -21,11 +21,11 @@ MAX_NAMED_RESTAURANTS = 3
 def answer_for_each(write_text: Callable[[RestaurantRecord], str]) -> Callable[[Scope], Reply]:
     """Build an answer that applies `write_text` to each restaurant in scope."""
 
-    def answer(scope: Scope) -> Reply:
+    def build_reply(scope: Scope) -> Reply:
         restaurants = scope.restaurants[:MAX_NAMED_RESTAURANTS]
         return Reply(join_sentences(*map(write_text, restaurants)), collect_ids(*restaurants))
 
-    return answer
+    return build_reply
 
 
 def write_order_advice(restaurant: RestaurantRecord) -> str:

@@ -25,7 +25,7 @@ class Scope:
     # Adverbials for the restrictions in force, such as "in Soho" and "with Maya".
     labels: Sequence[str]
 
-    def introduce(self, sentence: str) -> str:
+    def prefix_restrictions(self, sentence: str) -> str:
         """Prefix `sentence`, which must not start with a name, with the restrictions."""
         if not self.labels:
             return sentence
@@ -78,6 +78,8 @@ def is_about_past(question: Question) -> bool:
     """Return False for "where should I eat this week?", whose period selects no reviews."""
     if question.has_cue(Cue.ADVICE, Cue.LAPSED):
         return False
+    if question.period and question.period.label.startswith("on "):
+        return question.has_cue(Cue.PAST)  # "Best place on Friday?" is about the coming one.
     return question.has_cue(Cue.PAST, Cue.VISITED, Cue.BEST, Cue.NEGATIVE, Cue.COUNT, Cue.MOST)
 
 

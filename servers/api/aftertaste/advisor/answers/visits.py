@@ -35,14 +35,18 @@ def describe_last_visit(scope: Scope) -> Reply:
     subject = "Your last meal at a place still open" if has_later_closed else "Your last meal"
     date = format_date(visit.date, scope.question.current_date)
     preposition = "from" if visit.mode == "takeaway" else "at"
+    period = scope.question.period
     if scope.question.get_mentions("restaurant"):
         occasion = f"Your last meal {preposition} {latest.name} was {date}"
+    elif period and period.first_date == period.last_date:
+        verb = "ordered" if visit.mode == "takeaway" else "ate"
+        occasion = f"You {verb} {preposition} {latest.name} ({date.removeprefix('on ')})"
     else:
         occasion = f"{subject} was {preposition} {latest.name} {date}"
-    asks_for_several = scope.question.period or scope.question.has_cue(Cue.RECENT)
+    asks_for_several = period or scope.question.has_cue(Cue.RECENT)
     others = earlier[: DEFAULT_LIST_LENGTH - 1] if asks_for_several else []
     text = join_sentences(
-        scope.introduce(f"{occasion}, and you gave it {format_stars(visit.rating)}."),
+        scope.prefix_restrictions(f"{occasion}, and you gave it {format_stars(visit.rating)}."),
         describe_visit_dishes(visit),
         f"Before that came {join_phrases(other.name for other in others)}." if others else None,
     )
@@ -55,7 +59,7 @@ def describe_visit_dishes(visit: Visit) -> str | None:
         names = [add_article(entry.name) for entry in visit.dishes if entry.verdict == verdict]
         if names:
             clauses.append(template.format(join_phrases(names[:MAX_LISTED_DISHES])))
-    return f"You {join_phrases(clauses)}." if clauses else None
+    return " ".join(f"You {clause}." for clause in clauses) or None
 
 
 def count_visits(scope: Scope) -> Reply:
@@ -67,26 +71,26 @@ def count_visits(scope: Scope) -> Reply:
         text = (
             f"The reviews I can see cover {meal_count} at {place_count}, averaging {average} stars."
         )
-        return Reply(scope.introduce(text))
+        return Reply(scope.prefix_restrictions(text))
     restaurant = scope.restaurants[0]
     count = format_count(len(restaurant.visits), get_visit_noun(restaurant))
     date = format_date(restaurant.latest_visit.date, scope.question.current_date)
     occasion = date if len(restaurant.visits) == 1 else f"most recently {date}"
     text = f"At {restaurant.name} you’ve reviewed {count}, {occasion}."
-    return Reply(scope.introduce(text), [restaurant.id])
+    return Reply(scope.prefix_restrictions(text), [restaurant.id])
 
 
 def name_most_visited(scope: Scope) -> Reply:
     top_count = max(len(restaurant.visits) for restaurant in scope.restaurants)
     if top_count == 1:
-        return Reply(scope.introduce("You haven’t reviewed any place twice yet."))
+        return Reply(scope.prefix_restrictions("You haven’t reviewed any place twice yet."))
     leaders = [r for r in scope.restaurants if len(r.visits) == top_count][:DEFAULT_LIST_LENGTH]
     if len(leaders) == 1:
         text = f"You go back to {leaders[0].name} most: {describe_average(leaders[0])}."
     else:
         names = join_phrases(leader.name for leader in leaders)
         text = f"You go back to {names} most, with {format_count(top_count, 'meal')} each."
-    return Reply(scope.introduce(text), collect_ids(*leaders))
+    return Reply(scope.prefix_restrictions(text), collect_ids(*leaders))
 
 
 def list_trends(scope: Scope) -> Reply:
@@ -98,8 +102,8 @@ def list_trends(scope: Scope) -> Reply:
         changes = [pair for pair in changes if (pair[0] > 0) == is_upward]
         direction = "clearly climbed" if is_upward else "clearly slipped"
     if not changes:
-        return Reply(scope.introduce(f"Your ratings haven’t {direction} anywhere."))
+        return Reply(scope.prefix_restrictions(f"Your ratings haven’t {direction} anywhere."))
     changes.sort(key=lambda pair: abs(pair[0]), reverse=True)
     restaurants = [restaurant for _, restaurant in changes[:2]]
-    text = scope.introduce(join_sentences(*map(write_trend, restaurants)))
+    text = scope.prefix_restrictions(join_sentences(*map(write_trend, restaurants)))
     return Reply(text, collect_ids(*restaurants))

@@ -49,6 +49,7 @@ class Cue(StrEnum):
     NEGATION = auto()
     EXCLUSION = auto()
     CONJUNCTION = auto()
+    # Consumes an idiom, so that its words give no other cue.
     FILLER = auto()
 
 

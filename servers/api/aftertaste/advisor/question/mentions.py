@@ -127,7 +127,9 @@ def find_partial_names(tokens: Sequence[Token], run: range, index: NameIndex) ->
     """Match a run of name words as part of one name, or as a dish with words before it."""
     words = [tokens[i].key for i in run]
     is_food = tokens[run[-1]].is_food
-    names = index.find_by_words(words, allow_typos=len(words) > 1 or not is_food)
+    has_unknown_word = any(tokens[i].known_form is None for i in run)
+    allow_typos = len(words) > 1 or (has_unknown_word and not is_food)
+    names = index.find_by_words(words, allow_typos)
     if len(words) == 1:
         names = names | index.find_by_category(words[0])
     if names:
@@ -137,7 +139,8 @@ def find_partial_names(tokens: Sequence[Token], run: range, index: NameIndex) ->
         return []
     # "Golden Dragon" must not match "Golden Wok", but "lamb curry" may match the other curries.
     head = find_partial_names(tokens, run[-1:], index)
-    if not head and (len(run) > 2 or (tokens[run[0]].is_food and not is_food)):
+    has_generic_head = not is_food or words[-1] in GRAMMAR["dish_suffix"]
+    if not head and (len(run) > 2 or (tokens[run[0]].is_food and has_generic_head)):
         # The last word is a nickname or a filler, as in "sticky toffee pud".
         return find_partial_names(tokens, run[:-1], index)
     if not head or head[0].kind != "dish":

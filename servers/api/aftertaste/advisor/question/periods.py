@@ -5,7 +5,7 @@ import datetime
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from aftertaste.advisor.question.lexicon import MONTH_NAMES
+from aftertaste.advisor.question.lexicon import GRAMMAR, MONTH_NAMES
 
 ONE_DAY = datetime.timedelta(days=1)
 ONE_WEEK = datetime.timedelta(weeks=1)
@@ -29,12 +29,24 @@ def build_year(label: str, year: int) -> Period:
     return Period(label, datetime.date(year, 1, 1), datetime.date(year, 12, 31))
 
 
+def list_past_weekdays(today: datetime.date) -> list[Period]:
+    """Return "on Friday" and "last Friday" for each of the seven days before `today`."""
+    dates = [today - day_count * ONE_DAY for day_count in range(1, ONE_WEEK.days + 1)]
+    return [
+        Period(f"{word} {GRAMMAR['weekday'][date.weekday()].title()}", date, date)
+        for date in dates
+        for word in ("on", "last")
+    ]
+
+
 def list_relative_periods(today: datetime.date) -> list[Period]:
     monday = today - datetime.timedelta(days=today.weekday())
     previous_month = today.replace(day=1) - ONE_DAY
     return [
         Period("yesterday", today - ONE_DAY, today - ONE_DAY),
         Period("last night", today - ONE_DAY, today - ONE_DAY),
+        Period("last weekend", monday - 2 * ONE_DAY, monday - ONE_DAY),
+        *list_past_weekdays(today),
         Period("this week", monday, today),
         Period("last week", monday - ONE_WEEK, monday - ONE_DAY),
         build_month("this month", today.year, today.month),

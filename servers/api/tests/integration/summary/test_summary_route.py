@@ -9,8 +9,7 @@ def test_open_restaurant_gets_advice(client):
     context = json.dumps([build_review(liked=("Dumplings",), disliked=("Noodles",))])
 
     assert client.post("/summary", json={"context": context}).json() == {
-        "summary": "Order the Dumplings, which you’ve enjoyed before. Skip the Noodles, which you "
-        "didn’t enjoy. You gave your one visit 4 stars."
+        "summary": "Order the Dumplings. Skip the Noodles. You gave it 4 stars on your only visit."
     }
 
 

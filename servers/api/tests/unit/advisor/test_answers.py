@@ -33,7 +33,7 @@ REVIEWS = [
         ),
         (
             "where was the pad thai good",
-            "Go for the Pad Thai at Siam Corner: a hit on your one try.",
+            "Go for the Pad Thai at Siam Corner: a hit last time.",
         ),
         ("I fancy mexican", "Go for the Mole negro at Casa Oaxaca"),
         ("What does Maya like?", "The Dumplings at Blue Lantern went down well with Maya"),
@@ -91,3 +91,43 @@ def test_order_of_context_does_not_change_answer():
 
 def test_empty_context_asks_for_reviews():
     assert ask_advisor("where should I eat", []).answer.startswith("Add a few reviews first")
+
+
+@pytest.mark.parametrize("question", ["where did I eat last sunday", "what did we have on Sunday?"])
+def test_past_weekday_selects_that_day(question):
+    assert "you ate at Casa Oaxaca (3 January)" in ask_advisor(question, REVIEWS).answer
+
+
+def test_coming_weekday_selects_no_reviews():
+    answer = ask_advisor("best place on Friday?", REVIEWS).answer
+
+    assert answer.startswith("Your top place is Casa Oaxaca")
+
+
+def test_everyday_word_is_not_a_typo_of_a_dish():
+    reviews = [build_review(liked=("Fried rice",), area="Soho")]
+
+    assert ask_advisor("seeing a friend in soho", reviews).answer.startswith("In Soho, go to")
+
+
+def test_top_places_are_listed_in_order_of_their_averages():
+    reviews = [
+        *build_rated_reviews("Rising Bar", 5, 5, 5, 2, 2),
+        *build_rated_reviews("Steady Inn", 4, 4, 4, 5),
+    ]
+
+    assert ask_advisor("my top 2 places", reviews).answer.startswith("Your top place is Steady Inn")
+
+
+def test_unknown_past_occasion_gets_no_recommendation():
+    response = ask_advisor("Where did we go for Easter?", REVIEWS)
+
+    assert response.answer == f"Your reviews don’t mention “Easter”. {OFFER}"
+
+
+def test_alternative_to_closed_restaurant_is_in_the_named_area():
+    reviews = [*REVIEWS, build_review("Little Wren", 5, closed=True, area="Old Town")]
+
+    answer = ask_advisor("what's left in old town now little wren has gone", reviews).answer
+
+    assert "Try Blue Lantern instead" in answer

@@ -42,20 +42,12 @@ def test_long_quote_ends_at_word_boundary():
 @pytest.mark.parametrize(
     ("ratings", "expected"),
     [
-        ([1], "You gave your one visit 1 star."),
+        ([1], "You gave it 1 star on your only visit."),
         ([4, 4], "You gave it 4 stars on both visits."),
         ([5, 2], "Your rating climbed from 2 stars to 5 last time."),
-        ([4, 5, 4], "Your ratings are steady, at 4.3 stars over three visits."),
-        (
-            [2, 2, 5, 4],
-            "Your ratings have slipped from an average of 4.5 stars to 2.0 over the last two "
-            "visits.",
-        ),
-        (
-            [5, 1, 4, 4],
-            "Your ratings have ranged from 1 to 5, averaging 3.5 stars over four visits, with 5 "
-            "last time.",
-        ),
+        ([4, 5, 4], "Your ratings are steady at 4.3 stars."),
+        ([2, 2, 5, 4], "Your ratings have slipped from 4.5 stars to 2.0 lately."),
+        ([5, 1, 4, 4], "Your ratings range from 1 to 5 stars, with 5 last time."),
     ],
 )
 def test_trend_sentence(ratings, expected):

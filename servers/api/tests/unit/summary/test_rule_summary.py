@@ -20,16 +20,17 @@ def test_summary_covers_dishes_people_and_ratings():
     )
 
     assert summary == (
-        "Order the Dumplings, which you liked all three times, along with the Mapo tofu. "
-        "Skip the Noodles, which you disliked both times; you noted “greasy”. "
+        "Order the Dumplings (a hit all three times). "
         "The Mapo tofu went down well with Maya. "
-        "Your ratings are steady, at 4.3 stars over three visits."
+        "Skip the Noodles; you noted “greasy”. "
+        "Your ratings are steady at 4.3 stars."
     )
 
 
 def test_review_without_dishes_is_summarized_by_rating_and_date():
     assert (
-        summarize(build_review()) == "You gave your one visit 4 stars. That was on 9 January 2027."
+        summarize(build_review())
+        == "You gave it 4 stars on your only visit. That was on 9 January 2027."
     )
 
 
@@ -40,7 +41,7 @@ def test_latest_verdict_decides_advice():
         build_review(age_days=200, liked=("Brisket",)),
     )
 
-    assert summary.startswith("Skip the Brisket, which you disliked last time, though not before.")
+    assert summary.startswith("Skip the Brisket (a miss last time, though not before).")
 
 
 def test_skip_note_that_repeats_dish_is_not_quoted():
@@ -79,4 +80,33 @@ def test_summary_has_two_to_four_short_sentences(review_count):
     )
 
     assert 2 <= len(re.split(r"\. ", summary)) <= 4
-    assert len(summary) < 500
+    assert len(summary) < 220
+
+
+def test_prefilled_reason_is_quoted_beside_its_dish():
+    summary = summarize(build_review(disliked=("Pie", "Soup"), skip="pie (cold, dry), soup"))
+
+    assert summary.startswith("Skip the Pie (“cold, dry”) and the Soup.")
+
+
+def test_only_liked_dish_is_named_once():
+    summary = summarize(build_review(liked=("Pho",), forWhom="Sue"))
+
+    assert summary.startswith("Order the Pho, which went down well with Sue. You gave")
+
+
+def test_one_note_is_quoted_at_most():
+    summary = summarize(
+        build_review(liked=("Pho",), disliked=("Pie",), worked="pho (rich)", skip="pie (cold)")
+    )
+
+    assert summary.count("“") == 1
+
+
+def test_latest_verdict_in_minority_is_qualified():
+    summary = summarize(
+        *(build_review(age_days=days, disliked=("Pho",)) for days in (1, 2)),
+        *(build_review(age_days=days, liked=("Pho",)) for days in (3, 4, 5)),
+    )
+
+    assert "a miss last time, but only twice out of five" in summary
