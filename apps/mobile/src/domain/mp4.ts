@@ -1,6 +1,7 @@
 const BOX_HEADER_SIZE = 8;
 /** A `size` field with this value is followed by the 64-bit size. */
 const LARGE_SIZE_MARKER = 1;
+const MIN_MOVIE_HEADER_SIZE = 100;
 
 function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4);
@@ -31,7 +32,7 @@ function findBox(bytes: Uint8Array, type: string): Uint8Array | null {
 export function parseMp4DurationSec(bytes: Uint8Array): number | null {
   const movie = findBox(bytes, 'moov');
   const header = movie && findBox(movie, 'mvhd');
-  if (header === null) {
+  if (header === null || header.length < MIN_MOVIE_HEADER_SIZE) {
     return null;
   }
   const view = new DataView(header.buffer, header.byteOffset, header.length);

@@ -35,6 +35,7 @@ test.each([
   ['is empty', Buffer.alloc(0)],
   ['holds only zeros', Buffer.alloc(64)],
   ['ends before its moov box', finishedFile.subarray(0, movieOffset)],
+  ['has a truncated movie header', buildBox('moov', buildBox('mvhd', Buffer.alloc(8)))],
   ['ends inside its moov box', finishedFile.subarray(0, -1)],
 ])('returns null for a file that %s', (_, bytes) => {
   expect(parseMp4DurationSec(bytes)).toBeNull();
