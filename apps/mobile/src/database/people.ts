@@ -49,12 +49,12 @@ export async function getPerson(
     if (!restaurant) {
       return [];
     }
-    return {
-      ...mapDishSummaryRow(row),
+    // A spread would copy each of thousands of objects, and slow the sort too.
+    return Object.assign(mapDishSummaryRow(row), {
       restaurantId: restaurant.id,
       restaurantName: restaurant.name,
       restaurantClosed: restaurant.closed === 1,
-    };
+    });
   });
   return { ...person, dishes: dishes.sort(compareDishes) };
 }
