@@ -16,6 +16,7 @@ function definePreset(fontFamily: string, fontSize: number, lineHeight: number, 
  */
 export const textPresets = {
   pageTitle: definePreset(fonts.display, 32, 38, 1.35),
+  longTitle: definePreset(fonts.display, 24, 30, 1.35),
   heading: definePreset(fonts.display, 22, 28, 1.8),
   quote: definePreset(fonts.display, 19, 27, 2),
   monogram: definePreset(fonts.display, 21, 26, 1),
