@@ -1,14 +1,8 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { pressButton } from './userActions';
+
 type ReactTestInstance = ReturnType<typeof screen.getByText>;
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressControl('button', name);
-}
 
 export function findRestaurantRow(name: string) {
   return screen.findByLabelText(new RegExp(`^${name}, .*(Dine-in|Takeaway|Both)`));

@@ -3,10 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { resolveRecordingPath } from '../../../src/database/recordingFiles';
 import { countReviews } from '../../../src/database/reviewQueries';
 import { deleteReview } from '../../../src/database/reviewWrites';
-import { openRestaurant, pressButton } from '../../support/notebookActions';
+import { openRestaurant } from '../../support/notebookActions';
 import { pairSecondPhone } from '../../support/remoteChanges';
 import { createTestDevice, renderApp, type TestDevice } from '../../support/renderApp';
 import { addReview, buildDish } from '../../support/reviewBuilders';
+import { pressButton } from '../../support/userActions';
 
 const TRANSCRIPT = 'Dinner at Blue Lantern, four stars.';
 const AUDIO_FILE_NAME = 'note.m4a';
