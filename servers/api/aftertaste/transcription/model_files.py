@@ -9,7 +9,7 @@ from pathlib import Path
 from pocketsphinx import get_model_path
 
 MODEL_DIRECTORY = Path(__file__).parent / "model"
-# Written by hand.
+# A source file, not generated.
 FOOD_WORDS_PATH = MODEL_DIRECTORY / "food_words.dict"
 # Written by `python -m speech_model`.
 LANGUAGE_MODEL_PATH = MODEL_DIRECTORY / "reviews.lm.bin"

@@ -1,6 +1,5 @@
 """A PocketSphinx decoder with the review language model and a replaceable vocabulary."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from string import capwords
 
@@ -17,8 +16,10 @@ from aftertaste.transcription.model_files import (
 )
 
 # The flat second pass adds half to the time for little gain, and wider beams double it for none.
-# `maxhmmpf` and `maxwpf` bound the cost of noisy audio.
-SEARCH_OPTIONS = {"fwdflat": False, "maxhmmpf": 2000, "maxwpf": 15, "topn": 6}
+SEARCH_OPTIONS = {"fwdflat": False, "topn": 6}
+# The phone models and the word ends that stay active in a frame. They bound the cost of noise.
+SEARCH_LIMITS = {"maxhmmpf": 2000, "maxwpf": 15}
+FAST_SEARCH_LIMITS = {"maxhmmpf": 800, "maxwpf": 8}
 FILLER_PREFIXES = ("<", "[")
 
 
@@ -26,6 +27,14 @@ FILLER_PREFIXES = ("<", "[")
 class VocabularyEntry:
     text: str
     pronunciations: tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class DecodingProfile:
+    """The state of a decoder that belongs to one request."""
+
+    vocabulary: tuple[VocabularyEntry, ...] = ()
+    is_fast: bool = False
 
 
 @dataclass(frozen=True)
@@ -45,23 +54,26 @@ class Recognizer:
             dict=str(DICTIONARY_PATH),
             loglevel="FATAL",
             **SEARCH_OPTIONS,
+            **SEARCH_LIMITS,
         )
         # The cepstra arrive normalized. The acoustic model overrides a constructor argument.
         self._decoder.config["cmn"] = "none"
         self._decoder.reinit_feat()
-        self._vocabulary: Sequence[VocabularyEntry] = ()
+        self._profile = DecodingProfile()
 
-    def set_vocabulary(self, vocabulary: Sequence[VocabularyEntry]) -> None:
-        """Replace the known names. Reloading the dictionary is the only way to remove words."""
-        if vocabulary == self._vocabulary:
+    def set_profile(self, profile: DecodingProfile) -> None:
+        if profile == self._profile:
             return
-        if self._vocabulary:
+        if self._profile.vocabulary or profile.is_fast != self._profile.is_fast:
+            for name, limit in (FAST_SEARCH_LIMITS if profile.is_fast else SEARCH_LIMITS).items():
+                self._decoder.config[name] = limit
+            # Reloading is the only way to remove words. It also applies the search limits.
             self._decoder.load_dict(str(DICTIONARY_PATH))
-        self._vocabulary = vocabulary
+        self._profile = profile
         # The language model keeps every added spelling, so members are numbered, not named.
         members = [
             (format_class_member(KNOWN_NAME_CLASS, str(entry_index), variant_index), phones)
-            for entry_index, entry in enumerate(vocabulary)
+            for entry_index, entry in enumerate(profile.vocabulary)
             for variant_index, phones in enumerate(entry.pronunciations)
         ]
         for position, (word, phones) in enumerate(members, 1):
@@ -81,7 +93,7 @@ class Recognizer:
     def _convert_word(self, segment: Segment, frame_offset: int) -> RecognizedWord:
         class_token, text = parse_dictionary_word(segment.word)
         if class_token == KNOWN_NAME_CLASS and text:
-            text = self._vocabulary[int(text)].text
+            text = self._profile.vocabulary[int(text)].text
         elif class_token.startswith(PROPER_NAME_PREFIX):
             text = capwords(text)
         return RecognizedWord(

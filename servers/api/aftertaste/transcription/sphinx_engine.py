@@ -9,7 +9,7 @@ from itertools import accumulate
 from aftertaste.capacity import Capacity
 from aftertaste.transcription.engine import REQUESTS_PER_WORKER
 from aftertaste.transcription.features import FRAME_RATE, Frames
-from aftertaste.transcription.recognizer import RecognizedWord, VocabularyEntry
+from aftertaste.transcription.recognizer import DecodingProfile, RecognizedWord
 from aftertaste.transcription.transcript import format_transcript
 from aftertaste.transcription.worker_jobs import (
     extract_segments,
@@ -23,6 +23,8 @@ from aftertaste.transcription.worker_pool import WorkerPool
 MAX_SHORT_RECORDING_SECONDS = 60
 SHORT_RECORDING_SECONDS_PER_WORKER = 75
 WORKERS_PER_LONG_RECORDING = 2
+# Beyond this, the full search of a noisy recording would come close to the deadline.
+MAX_FULL_SEARCH_SECONDS = 120
 
 
 class SphinxTranscriptionEngine:
@@ -41,9 +43,11 @@ class SphinxTranscriptionEngine:
             segments = await self._pool.run_job(partial(extract_segments, audio))
             if not segments:
                 return ""
-            with self._reserve_speech(sum(map(len, segments)) // FRAME_RATE):
+            duration_seconds = sum(map(len, segments)) // FRAME_RATE
+            with self._reserve_speech(duration_seconds):
                 entries = await self._pool.run_job(partial(pronounce_vocabulary, vocabulary))
-                words = await self._recognize_segments(segments, entries)
+                profile = DecodingProfile(entries, duration_seconds > MAX_FULL_SEARCH_SECONDS)
+                words = await self._recognize_segments(segments, profile)
         return format_transcript(words, vocabulary)
 
     def _reserve_speech(self, duration_seconds: int) -> AbstractContextManager[None]:
@@ -52,14 +56,14 @@ class SphinxTranscriptionEngine:
         return self._short_recording_capacity.reserve(duration_seconds)
 
     async def _recognize_segments(
-        self, segments: Sequence[Frames], entries: Sequence[VocabularyEntry]
+        self, segments: Sequence[Frames], profile: DecodingProfile
     ) -> list[RecognizedWord]:
         # One waiting job keeps the workers busy, and other requests queue behind that one only.
         job_limit = asyncio.Semaphore(self._pool.size + 1)
 
         async def recognize(cepstra: Frames, frame_offset: int) -> list[RecognizedWord]:
             async with job_limit:
-                job = partial(recognize_segment, cepstra, frame_offset, entries)
+                job = partial(recognize_segment, cepstra, frame_offset, profile)
                 return await self._pool.run_job(job)
 
         frame_offsets = accumulate(map(len, segments), initial=0)

@@ -8,7 +8,12 @@ from aftertaste.transcription.adaptation import SpeakerAdapter
 from aftertaste.transcription.audio import decode_audio, encode_wav
 from aftertaste.transcription.features import Frames, compute_cepstra, compute_mel_energies
 from aftertaste.transcription.pronunciation import Pronouncer
-from aftertaste.transcription.recognizer import RecognizedWord, Recognizer, VocabularyEntry
+from aftertaste.transcription.recognizer import (
+    DecodingProfile,
+    RecognizedWord,
+    Recognizer,
+    VocabularyEntry,
+)
 from aftertaste.transcription.segmentation import compute_levels, detect_speech, split_segments
 
 # The language model supplies the article, which people often leave out.
@@ -51,15 +56,15 @@ def pronounce_vocabulary(names: Sequence[str]) -> tuple[VocabularyEntry, ...]:
 
 
 def recognize_segment(
-    cepstra: Frames, frame_offset: int, vocabulary: Sequence[VocabularyEntry]
+    cepstra: Frames, frame_offset: int, profile: DecodingProfile
 ) -> list[RecognizedWord]:
     recognizer = get_recognizer()
-    recognizer.set_vocabulary(vocabulary)
+    recognizer.set_profile(profile)
     return recognizer.recognize_words(cepstra, frame_offset)
 
 
 def clear_vocabulary() -> None:
-    get_recognizer().set_vocabulary(())
+    get_recognizer().set_profile(DecodingProfile())
 
 
 def convert_speech_to_wav(audio: bytes) -> bytes | None:

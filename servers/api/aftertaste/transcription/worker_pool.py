@@ -104,6 +104,9 @@ class WorkerPool:
     def _release_worker(self, task: asyncio.Task[object]) -> None:
         self._running_tasks.discard(task)
         self._semaphore.release()
+        # asyncio would log an unretrieved exception with its message, which can quote the user.
+        if not task.cancelled():
+            task.exception()
 
     async def _run_with_retry(self, job: Callable[[], Result]) -> Result:
         """Run `job`, and once more on a replacement when its worker turns out to be dead."""

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import os
 import signal
 import time
@@ -52,6 +53,18 @@ async def test_cancelled_running_job_releases_its_worker(pool):
     running_task.cancel()
 
     assert await pool.run_job(partial(abs, -1)) == 1
+
+
+async def test_failure_of_a_cancelled_job_is_not_logged(pool, caplog):
+    running_task = asyncio.create_task(pool.run_job(partial(int, "private-marker")))
+    await asyncio.sleep(0)
+
+    running_task.cancel()
+    await asyncio.gather(running_task, pool.run_job(os.getpid), return_exceptions=True)
+    del running_task
+    gc.collect()
+
+    assert "private-marker" not in caplog.text
 
 
 async def test_hung_worker_is_replaced():

@@ -23,11 +23,13 @@ class StalledPool:
 
     def __init__(self):
         self.pending_segment_count = 0
+        self.last_profile = None
 
     async def run_job(self, job):
         if job.func is extract_segments:
             return [np.zeros((500, 13), np.float32) for _ in job.args[0]]
         if job.func is recognize_segment:
+            self.last_profile = job.args[-1]
             self.pending_segment_count += 1
             try:
                 await asyncio.Event().wait()
@@ -91,6 +93,13 @@ async def test_long_recording_queues_one_segment_beyond_the_workers(pool, start_
     await start_request(LONG_AUDIO)
 
     assert pool.pending_segment_count == pool.size + 1
+
+
+@pytest.mark.parametrize(("audio", "is_fast"), [(ONE_MINUTE_AUDIO, False), (LONG_AUDIO, True)])
+async def test_only_a_long_recording_uses_the_fast_search(pool, start_request, audio, is_fast):
+    await start_request(audio)
+
+    assert pool.last_profile.is_fast == is_fast
 
 
 async def test_cancellation_drops_the_pending_segments(pool, start_request):
