@@ -6,7 +6,7 @@ export const REVIEW_SOURCES = ['voice', 'typed'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 export type Mode = (typeof MODES)[number];
 export type RestaurantKind = (typeof RESTAURANT_KINDS)[number];
-export type ReviewSource = (typeof REVIEW_SOURCES)[number];
+type ReviewSource = (typeof REVIEW_SOURCES)[number];
 export type VerdictCounts = Record<Verdict, number>;
 
 /** A local calendar date, `YYYY-MM-DD`. */
@@ -154,7 +154,7 @@ export interface AdvisorMessage {
   createdAt: Timestamp;
 }
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 export type HomeFilter = 'all' | Mode;
 export type HomeSort = 'recent' | 'rating' | 'mostVisited' | 'name';
 
