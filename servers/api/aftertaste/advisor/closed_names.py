@@ -28,7 +28,7 @@ class ClosedNames:
             stem_word(word) for word in first_words if len(word) >= MIN_SHORT_FORM_LENGTH
         } - open_stems
 
-    def occur_in(self, text: str | None) -> bool:
+    def matches_text(self, text: str | None) -> bool:
         if not text or not self._names:
             return False
         words = build_name_key(text).split()

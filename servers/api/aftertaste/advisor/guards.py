@@ -56,7 +56,7 @@ def remove_notes(restaurant: RestaurantRecord, closed_names: ClosedNames) -> Res
     visits = tuple(
         replace(
             visit,
-            skip=None if closed_names.occur_in(visit.skip) else visit.skip,
+            skip=None if closed_names.matches_text(visit.skip) else visit.skip,
             worked=None,
             notes=None,
             dishes=tuple(dish._replace(note=None) if dish.note else dish for dish in visit.dishes),
@@ -77,7 +77,9 @@ def find_closed_in_question(query: AdvisorQuery) -> list[RestaurantRecord]:
 def refers_to_closed(reply: Reply, query: AdvisorQuery) -> bool:
     if any(restaurant.id in reply.restaurant_ids for restaurant in query.closed_restaurants):
         return True
-    return ClosedNames([*query.open_restaurants, *query.closed_restaurants]).occur_in(reply.text)
+    return ClosedNames([*query.open_restaurants, *query.closed_restaurants]).matches_text(
+        reply.text
+    )
 
 
 def build_response(reply: Reply, query: AdvisorQuery) -> AdvisorResponse:

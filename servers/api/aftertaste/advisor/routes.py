@@ -1,6 +1,6 @@
 """POST /advisor."""
 
-from typing import Annotated, cast
+from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 
@@ -12,7 +12,8 @@ router = APIRouter()
 
 
 async def get_advisor_engine(request: Request) -> AdvisorEngine:
-    return cast(AdvisorEngine, request.state.advisor_engine)
+    engine: AdvisorEngine = request.state.advisor_engine
+    return engine
 
 
 AdvisorEngineDependency = Annotated[AdvisorEngine, Depends(get_advisor_engine)]

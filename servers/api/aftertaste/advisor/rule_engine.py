@@ -27,7 +27,7 @@ def combine_answers(*answers: Callable[[Scope], Reply]) -> Callable[[Scope], Rep
 
 
 ANSWERS: dict[Intent, Callable[[Scope], Reply]] = {
-    Intent.VERDICT: restaurant.give_verdict,
+    Intent.VERDICT: restaurant.describe_verdict,
     Intent.ORDER_AT: restaurant.answer_for_each(restaurant.write_order_advice),
     Intent.SKIP_AT: restaurant.answer_for_each(restaurant.write_skip_advice),
     Intent.ORDER_AND_SKIP_AT: restaurant.answer_for_each(restaurant.write_order_and_skip_advice),
@@ -48,8 +48,8 @@ ANSWERS: dict[Intent, Callable[[Scope], Reply]] = {
     Intent.BEST_DISHES: dishes.list_best_dishes,
     Intent.WORST_DISHES: dishes.list_worst_dishes,
     Intent.LAPSED: rankings.list_lapsed_restaurants,
-    Intent.NEW: rankings.suggest_change,
-    Intent.MOST_VISITED: visits.name_most_visited,
+    Intent.NEW: rankings.suggest_lapsed_restaurants,
+    Intent.MOST_VISITED: visits.list_most_visited,
     Intent.MOST_ORDERED: dishes.list_most_ordered,
     Intent.TRENDS: visits.list_trends,
     Intent.LAST_VISIT: visits.describe_last_visit,
@@ -133,4 +133,4 @@ def find_alternative(
     best = next(filter(rankings.is_good, rankings.rank_restaurants(restaurants)), None)
     if best is None:
         return None
-    return Reply(f"Try {best.name} instead: {rankings.describe_case(best)}.", [best.id])
+    return Reply(f"Try {best.name} instead: {rankings.describe_reason(best)}.", [best.id])

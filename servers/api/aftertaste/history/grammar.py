@@ -55,7 +55,3 @@ def join_sentences(*sentences: str | None) -> str:
 
 def add_article(dish_name: str) -> str:
     return dish_name if dish_name.lower().startswith("the ") else f"the {dish_name}"
-
-
-def capitalize_first(text: str) -> str:
-    return text[:1].upper() + text[1:]

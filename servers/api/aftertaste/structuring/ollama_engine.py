@@ -28,12 +28,12 @@ class OllamaStructuringEngine:
 def build_document(request: StructureRequest, retained_fraction: float) -> dict[str, JsonValue]:
     """Shorten the name lists to `retained_fraction`. The transcript is always sent whole."""
 
-    def shorten(names: list[str]) -> JsonValue:
+    def truncate_names(names: list[str]) -> JsonValue:
         return [*names[: int(len(names) * retained_fraction)]]
 
     return {
-        "knownRestaurants": shorten(request.known_restaurants),
-        "knownDishes": shorten(request.known_dishes),
+        "knownRestaurants": truncate_names(request.known_restaurants),
+        "knownDishes": truncate_names(request.known_dishes),
         "recordingDate": request.recording_date.isoformat() if request.recording_date else None,
         "transcript": request.transcript,
     }

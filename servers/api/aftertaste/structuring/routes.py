@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
-from starlette.concurrency import run_in_threadpool
+from fastapi.concurrency import run_in_threadpool
 
 from aftertaste.structuring.engine import StructuringEngine
 from aftertaste.structuring.schemas import StructureRequest, StructureResponse

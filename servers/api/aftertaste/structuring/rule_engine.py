@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 
-from starlette.concurrency import run_in_threadpool
+from fastapi.concurrency import run_in_threadpool
 
 from aftertaste.structuring.rules.review import parse_review
 from aftertaste.structuring.rules.text.lexicon import load_lexicon

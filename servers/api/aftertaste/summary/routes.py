@@ -1,6 +1,6 @@
 """POST /summary."""
 
-from typing import Annotated, cast
+from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request
 from fastapi.concurrency import run_in_threadpool
@@ -14,7 +14,8 @@ router = APIRouter()
 
 
 async def get_summary_engine(request: Request) -> SummaryEngine:
-    return cast(SummaryEngine, request.state.summary_engine)
+    engine: SummaryEngine = request.state.summary_engine
+    return engine
 
 
 SummaryEngineDependency = Annotated[SummaryEngine, Depends(get_summary_engine)]

@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from fastapi.concurrency import run_in_threadpool
 
+from aftertaste.capitalization import capitalize_first_letter
 from aftertaste.history.dish_advice import (
     MAX_LISTED_DISHES,
     describe_outcome,
@@ -16,7 +17,6 @@ from aftertaste.history.dish_advice import (
 )
 from aftertaste.history.grammar import (
     add_article,
-    capitalize_first,
     format_date,
     join_phrases,
     join_sentences,
@@ -106,7 +106,7 @@ def write_order_sentences(
     others = [dish for dish in liked if dish is not favorite.dish]
     return [
         f"Order {list_advised_dishes(others[:1], quote)}.",
-        f"{capitalize_first(add_article(favorite.dish.name))} {praise}.",
+        f"{capitalize_first_letter(add_article(favorite.dish.name))} {praise}.",
     ]
 
 

@@ -1,6 +1,7 @@
 """Request and response bodies of POST /summary."""
 
 from pydantic import Field, Json, field_validator
+from pydantic_core import PydanticCustomError
 
 from aftertaste.review_context import ContextReview, ContextReviews
 from aftertaste.schemas import ApiModel
@@ -15,7 +16,10 @@ class SummaryRequest(ApiModel):
     @classmethod
     def require_one_restaurant(cls, reviews: list[ContextReview]) -> list[ContextReview]:
         if len({review.restaurant_id for review in reviews}) != 1:
-            raise ValueError("context must hold the reviews of exactly one restaurantId")
+            # An error response reports the type of a validation error, and not its message.
+            raise PydanticCustomError(
+                "not_one_restaurant", "context must hold the reviews of exactly one restaurantId"
+            )
         return reviews
 
 

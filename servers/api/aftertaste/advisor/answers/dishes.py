@@ -75,14 +75,16 @@ def build_reply(text: str, dishes: Sequence[ServedDish]) -> Reply:
     return Reply(text, [served.restaurant.id for served in dishes])
 
 
-def list_top_dishes(scope: Scope, verdict: Verdict, opening: str, sequel: str) -> Reply | None:
+def list_top_dishes(
+    scope: Scope, verdict: Verdict, opening: str, continuation: str
+) -> Reply | None:
     ranked = rank_served_dishes(collect_dishes(scope.restaurants), verdict)
     if not ranked:
         return None
     first, *others = ranked[: scope.question.list_length or DEFAULT_LIST_LENGTH]
     text = join_sentences(
         scope.prefix_restrictions(f"{opening} {first.format_name_with_evidence()}."),
-        f"{sequel} {list_served_dishes(others)}." if others else None,
+        f"{continuation} {list_served_dishes(others)}." if others else None,
     )
     return build_reply(text, [first, *others])
 
@@ -134,7 +136,7 @@ def answer_about_dish(scope: Scope, keys: frozenset[str]) -> Reply:
     others = others[: MAX_SUBJECTS - 1]
     text = join_sentences(
         scope.prefix_restrictions(write_dish_advice(first)),
-        *(write_dish_aside(other, first) for other in others),
+        *(write_secondary_verdict(other, first) for other in others),
     )
     return build_reply(text, [first, *others])
 
@@ -151,7 +153,7 @@ def write_dish_advice(served: ServedDish) -> str:
     return f"Skip {evidence}. You noted {quote}." if quote else f"Skip {evidence}."
 
 
-def write_dish_aside(served: ServedDish, first: ServedDish) -> str:
+def write_secondary_verdict(served: ServedDish, first: ServedDish) -> str:
     also = "also " if served.dish.verdict == first.dish.verdict else ""
     is_same_restaurant = served.restaurant is first.restaurant
     dish = f"{add_article(served.dish.name)} there" if is_same_restaurant else served.format_name()

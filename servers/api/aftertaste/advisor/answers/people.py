@@ -10,7 +10,8 @@ from aftertaste.advisor.answers.dishes import (
 from aftertaste.advisor.answers.rankings import DEFAULT_LIST_LENGTH
 from aftertaste.advisor.answers.scope import Scope, get_person_names
 from aftertaste.advisor.engine import Reply, join_replies
-from aftertaste.history.grammar import capitalize_first, join_phrases, join_sentences
+from aftertaste.capitalization import capitalize_first_letter
+from aftertaste.history.grammar import join_phrases, join_sentences
 from aftertaste.history.records import filter_visits_by_people
 from aftertaste.schemas import Verdict
 
@@ -41,12 +42,12 @@ def describe_person(scope: Scope, keys: frozenset[str], verdict: Verdict) -> Rep
     predicate = "went down well" if verdict == "liked" else "didn’t go down well"
     first = [served for served in dishes if served.restaurant is dishes[0].restaurant]
     others = [served for served in dishes if served.restaurant is not dishes[0].restaurant]
-    sequel = "So did" if verdict == "liked" else "Nor did"
+    continuation = "So did" if verdict == "liked" else "Nor did"
     text = join_sentences(
         f"{list_served_dishes(first)} {predicate} with {name}.",
-        f"{sequel} {list_served_dishes(others)}." if others else None,
+        f"{continuation} {list_served_dishes(others)}." if others else None,
     )
-    return build_reply(capitalize_first(text), dishes)
+    return build_reply(capitalize_first_letter(text), dishes)
 
 
 def list_companions(scope: Scope) -> Reply:

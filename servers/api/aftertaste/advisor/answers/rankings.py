@@ -50,7 +50,7 @@ def collect_ids(*restaurants: RestaurantRecord) -> list[str]:
     return [restaurant.id for restaurant in restaurants]
 
 
-def describe_case(restaurant: RestaurantRecord) -> str:
+def describe_reason(restaurant: RestaurantRecord) -> str:
     """Return the reason to choose `restaurant`: its rating and its best dish."""
     liked = restaurant.rank_dishes("liked")
     if not liked:
@@ -69,7 +69,7 @@ def recommend_restaurant(scope: Scope) -> Reply:
         text = f"Nothing has won you over lately. The closest is {best.name}"
         return Reply(scope.prefix_restrictions(f"{text}: {describe_rating(best)}."), [best.id])
     verb = "Order from" if is_takeaway_only(best) else "Go to"
-    sentence = scope.prefix_restrictions(f"{verb} {best.name}: {describe_case(best)}.")
+    sentence = scope.prefix_restrictions(f"{verb} {best.name}: {describe_reason(best)}.")
     second = next(filter(is_good, others), None)
     if second is None:
         return Reply(sentence, [best.id])
@@ -100,7 +100,7 @@ def list_best_restaurants(scope: Scope) -> Reply:
     verb = "comes" if len(others) == 1 else "come"
     text = join_sentences(
         scope.prefix_restrictions(
-            f"Your {title}{qualifier} {tense} {best.name}: {describe_case(best)}."
+            f"Your {title}{qualifier} {tense} {best.name}: {describe_reason(best)}."
         ),
         f"Next {verb} {list_with_ratings(others)}." if others else None,
     )
@@ -136,15 +136,15 @@ def list_lapsed_restaurants(scope: Scope) -> Reply:
     today = scope.question.current_date
     oldest_first = sorted(scope.restaurants, key=lambda restaurant: restaurant.latest_visit.date)
     lapsed = [r for r in oldest_first if (today - r.latest_visit.date).days >= MIN_LAPSED_DAYS]
-    worthwhile = list(filter(is_good, lapsed))
-    first, *others = (worthwhile or lapsed or oldest_first)[:DEFAULT_LIST_LENGTH]
+    good_lapsed = list(filter(is_good, lapsed))
+    first, *others = (good_lapsed or lapsed or oldest_first)[:DEFAULT_LIST_LENGTH]
     date = format_date(first.latest_visit.date, today)
     is_single = len(first.visits) == 1
     stars = format_stars(first.latest_visit.rating) if is_single else describe_rating(first)
     if not lapsed:
         text = f"You’ve been everywhere in the past month. The longest gap is {first.name}, {date}."
         return Reply(scope.prefix_restrictions(text), [first.id])
-    if not worthwhile:
+    if not good_lapsed:
         text = f"You last tried {first.name} {date}, but you only gave it {stars}."
         return Reply(scope.prefix_restrictions(text), [first.id])
     text = join_sentences(
@@ -157,7 +157,7 @@ def list_lapsed_restaurants(scope: Scope) -> Reply:
     return Reply(text, collect_ids(first, *others))
 
 
-def suggest_change(scope: Scope) -> Reply:
+def suggest_lapsed_restaurants(scope: Scope) -> Reply:
     lapsed = list_lapsed_restaurants(scope)
     text = join_sentences("I only know the places that you’ve reviewed.", lapsed.text)
     return Reply(text, lapsed.restaurant_ids)
@@ -165,7 +165,7 @@ def suggest_change(scope: Scope) -> Reply:
 
 def compare_restaurants(scope: Scope) -> Reply:
     best, *others = rank_restaurants(scope.restaurants)[: DEFAULT_LIST_LENGTH + 1]
-    rivals = join_phrases(f"{describe_rating(other)} for {other.name}" for other in others)
+    comparison_text = join_phrases(f"{describe_rating(other)} for {other.name}" for other in others)
     if abs(best.score - others[0].score) < MAX_TIE_DIFFERENCE:
         opening = f"It’s close, but I’d pick {best.name}"
     elif best.average_rating < others[0].average_rating:
@@ -173,7 +173,7 @@ def compare_restaurants(scope: Scope) -> Reply:
     else:
         opening = f"{best.name} comes out ahead"
     text = join_sentences(
-        f"{opening}: {describe_rating(best)}, against {rivals}.",
+        f"{opening}: {describe_rating(best)}, against {comparison_text}.",
         None if is_poor(best) else write_order_sentence(best, "There, order"),
     )
     return Reply(text, collect_ids(best, *others))

@@ -72,7 +72,7 @@ def write_trend(restaurant: RestaurantRecord) -> str:
     return f"At {restaurant.name}, {trend[0].lower()}{trend[1:]}"
 
 
-def give_verdict(scope: Scope) -> Reply:
+def describe_verdict(scope: Scope) -> Reply:
     """Say whether to go back. The wording also answers "should I avoid it?" unambiguously."""
     restaurant = scope.restaurants[0]
     name, rating = restaurant.name, describe_rating(restaurant, " ".join(scope.labels))

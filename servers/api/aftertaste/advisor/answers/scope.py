@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 
 from aftertaste.advisor.question.lexicon import Cue
 from aftertaste.advisor.question.parser import Question
+from aftertaste.capitalization import capitalize_first_letter
 from aftertaste.history.grammar import join_phrases
 from aftertaste.history.records import RestaurantRecord, filter_visits, filter_visits_by_people
 from aftertaste.name_key import build_name_key
@@ -29,8 +30,8 @@ class Scope:
         """Prefix `sentence`, which must not start with a name, with the restrictions."""
         if not self.labels:
             return sentence
-        introduction = " ".join(self.labels)
-        return f"{introduction[0].upper()}{introduction[1:]}, {sentence[0].lower()}{sentence[1:]}"
+        introduction = capitalize_first_letter(" ".join(self.labels))
+        return f"{introduction}, {sentence[0].lower()}{sentence[1:]}"
 
 
 def build_scope(question: Question, restaurants: Sequence[RestaurantRecord]) -> Scope:

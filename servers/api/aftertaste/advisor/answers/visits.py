@@ -66,10 +66,11 @@ def count_visits(scope: Scope) -> Reply:
     restaurants = [*scope.restaurants, *scope.closed_restaurants]
     if not scope.question.get_mentions("restaurant"):
         meal_count = format_count(sum(len(r.visits) for r in restaurants), "meal")
-        place_count = format_count(len(restaurants), "place")
+        restaurant_count = format_count(len(restaurants), "place")
         average = format_average(fmean(visit.rating for r in restaurants for visit in r.visits))
         text = (
-            f"The reviews I can see cover {meal_count} at {place_count}, averaging {average} stars."
+            f"The reviews I can see cover {meal_count} at {restaurant_count}, "
+            f"averaging {average} stars."
         )
         return Reply(scope.prefix_restrictions(text))
     restaurant = scope.restaurants[0]
@@ -80,17 +81,19 @@ def count_visits(scope: Scope) -> Reply:
     return Reply(scope.prefix_restrictions(text), [restaurant.id])
 
 
-def name_most_visited(scope: Scope) -> Reply:
+def list_most_visited(scope: Scope) -> Reply:
     top_count = max(len(restaurant.visits) for restaurant in scope.restaurants)
     if top_count == 1:
         return Reply(scope.prefix_restrictions("You haven’t reviewed any place twice yet."))
-    leaders = [r for r in scope.restaurants if len(r.visits) == top_count][:DEFAULT_LIST_LENGTH]
-    if len(leaders) == 1:
-        text = f"You go back to {leaders[0].name} most: {describe_average(leaders[0])}."
+    most_visited = [r for r in scope.restaurants if len(r.visits) == top_count][
+        :DEFAULT_LIST_LENGTH
+    ]
+    if len(most_visited) == 1:
+        text = f"You go back to {most_visited[0].name} most: {describe_average(most_visited[0])}."
     else:
-        names = join_phrases(leader.name for leader in leaders)
+        names = join_phrases(restaurant.name for restaurant in most_visited)
         text = f"You go back to {names} most, with {format_count(top_count, 'meal')} each."
-    return Reply(scope.prefix_restrictions(text), collect_ids(*leaders))
+    return Reply(scope.prefix_restrictions(text), collect_ids(*most_visited))
 
 
 def list_trends(scope: Scope) -> Reply:

@@ -9,7 +9,7 @@ from aftertaste.advisor.question.mentions import Mention
 from aftertaste.advisor.question.tokens import Token, find_runs, follows_marker
 
 MAX_TERM_WORDS = 4
-PLACE_MARKERS = ("at", "from", "to", "in", "near")
+LOCATION_MARKERS = ("at", "from", "to", "in", "near")
 # A lower-case word with one of these endings is a verb, an adjective or an adverb.
 NON_NAME_SUFFIXES = ("ing", "ed", "ly", "ful", "ous", "able")
 
@@ -56,7 +56,7 @@ def is_unknown(tokens: Sequence[Token], index: int) -> bool:
         return True
     if not token.is_capitalized or token.word in QUESTION_WORDS:
         return False
-    return follows_marker(tokens, index, PLACE_MARKERS) or (
+    return follows_marker(tokens, index, LOCATION_MARKERS) or (
         tokens[index - 1].is_capitalized and is_unknown(tokens, index - 1)
     )
 
@@ -84,8 +84,8 @@ def classify_term(tokens: Sequence[Token], span: range, is_background: bool) -> 
         return "other"
     is_common_noun = span.start > 0 and tokens[span.start - 1].key in ("a", "an")
     if is_background:
-        is_place = follows_marker(tokens, span.start, PLACE_MARKERS) and not is_common_noun
-        return "qualifier" if is_place else "other"
+        is_location = follows_marker(tokens, span.start, LOCATION_MARKERS) and not is_common_noun
+        return "qualifier" if is_location else "other"
     if follows_marker(tokens, span.start, GRAMMAR["qualifier_marker"]):
         return "qualifier"
     if is_predicate(tokens, span):

@@ -2,10 +2,10 @@
 
 from itertools import dropwhile, groupby
 
+from aftertaste.capitalization import capitalize_first_letter
 from aftertaste.schemas import Verdict
 from aftertaste.structuring.rules.opinions.reading import Opinion
 from aftertaste.structuring.rules.opinions.verdicts import JudgedDish
-from aftertaste.structuring.rules.text.capitals import capitalize_first_letter
 from aftertaste.structuring.rules.text.phrases import NO_PHRASE, Phrase
 from aftertaste.structuring.rules.text.syntax import (
     LEAD_TAGS,

@@ -1,5 +1,6 @@
 """Runs the stages of the parser and assembles their results."""
 
+from aftertaste.capitalization import capitalize_first_letter
 from aftertaste.structuring.rules.dishes.collection import collect_dishes
 from aftertaste.structuring.rules.dishes.mentions import merge_mentions
 from aftertaste.structuring.rules.opinions.attachment import attach_opinions
@@ -8,7 +9,6 @@ from aftertaste.structuring.rules.ratings.assignment import assign_ratings
 from aftertaste.structuring.rules.ratings.mentions import find_rating_mentions
 from aftertaste.structuring.rules.remarks import collect_notes, list_dishes
 from aftertaste.structuring.rules.restaurant.selection import find_restaurant
-from aftertaste.structuring.rules.text.capitals import capitalize_first_letter
 from aftertaste.structuring.rules.text.lexicon import PhraseIndex, index_known_dishes
 from aftertaste.structuring.rules.text.phrases import split_phrases
 from aftertaste.structuring.rules.text.tags import Tag

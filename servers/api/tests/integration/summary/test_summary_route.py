@@ -25,3 +25,9 @@ def test_closed_restaurant_gets_no_advice(client):
 @pytest.mark.parametrize("reviews", [[], [build_review("Casa"), build_review("Siam")]])
 def test_context_must_hold_one_restaurant(client, reviews):
     assert client.post("/summary", json={"context": json.dumps(reviews)}).status_code == 422
+
+
+def test_refusal_of_an_empty_context_names_the_cause(client):
+    response = client.post("/summary", json={"context": "[]"})
+
+    assert response.json()["detail"] == "body.context: not_one_restaurant"

@@ -13,11 +13,11 @@ from evaluation.text.suite import strip_punctuation
 def parse_exact_text():
     lexicon = load_lexicon()
 
-    def parse(transcript, **fields):
+    def parse_transcript(transcript, **fields):
         request = StructureRequest(transcript=transcript, **fields)
         return validate_candidate(parse_review(request, lexicon), request)
 
-    return parse
+    return parse_transcript
 
 
 @pytest.fixture(params=[str, strip_punctuation], ids=["punctuated", "unpunctuated"])

@@ -6,12 +6,12 @@ from aftertaste.summary.rule_engine import write_summary
 from tests.support.reviews import build_record, build_review
 
 
-def summarize(*reviews: dict) -> str:
+def summarize_reviews(*reviews: dict) -> str:
     return write_summary(build_record(list(reviews)))
 
 
 def test_summary_covers_dishes_people_and_ratings():
-    summary = summarize(
+    summary = summarize_reviews(
         build_review(
             liked=("Dumplings", "Mapo tofu"), disliked=("Noodles",), forWhom="Maya", skip="greasy"
         ),
@@ -29,13 +29,13 @@ def test_summary_covers_dishes_people_and_ratings():
 
 def test_review_without_dishes_is_summarized_by_rating_and_date():
     assert (
-        summarize(build_review())
+        summarize_reviews(build_review())
         == "You gave it 4 stars on your only visit. That was on 9 January 2027."
     )
 
 
 def test_latest_verdict_decides_advice():
-    summary = summarize(
+    summary = summarize_reviews(
         build_review(disliked=("Brisket",)),
         build_review(age_days=100, liked=("Brisket",)),
         build_review(age_days=200, liked=("Brisket",)),
@@ -45,11 +45,11 @@ def test_latest_verdict_decides_advice():
 
 
 def test_skip_note_that_repeats_dish_is_not_quoted():
-    assert "“" not in summarize(build_review(disliked=("Noodles",), skip="the noodles"))
+    assert "“" not in summarize_reviews(build_review(disliked=("Noodles",), skip="the noodles"))
 
 
 def test_skip_note_about_dish_liked_since_is_not_quoted():
-    summary = summarize(
+    summary = summarize_reviews(
         build_review(liked=("Noodles",)), build_review(age_days=30, skip="noodles were cold")
     )
 
@@ -59,12 +59,12 @@ def test_skip_note_about_dish_liked_since_is_not_quoted():
 def test_dish_note_is_quoted():
     dishes = [{"name": "Bao", "verdict": "liked", "note": "So fluffy."}]
 
-    assert summarize(build_review(dishes=dishes)).startswith("Order the Bao (“So fluffy”).")
+    assert summarize_reviews(build_review(dishes=dishes)).startswith("Order the Bao (“So fluffy”).")
 
 
 @pytest.mark.parametrize("review_count", [1, 2, 200])
 def test_summary_has_two_to_four_short_sentences(review_count):
-    summary = summarize(
+    summary = summarize_reviews(
         *(
             build_review(
                 rating=1 + index % 5,
@@ -84,19 +84,21 @@ def test_summary_has_two_to_four_short_sentences(review_count):
 
 
 def test_prefilled_reason_is_quoted_beside_its_dish():
-    summary = summarize(build_review(disliked=("Pie", "Soup"), skip="pie (cold, dry), soup"))
+    summary = summarize_reviews(
+        build_review(disliked=("Pie", "Soup"), skip="pie (cold, dry), soup")
+    )
 
     assert summary.startswith("Skip the Pie (“cold, dry”) and the Soup.")
 
 
 def test_only_liked_dish_is_named_once():
-    summary = summarize(build_review(liked=("Pho",), forWhom="Sue"))
+    summary = summarize_reviews(build_review(liked=("Pho",), forWhom="Sue"))
 
     assert summary.startswith("Order the Pho, which went down well with Sue. You gave")
 
 
 def test_one_note_is_quoted_at_most():
-    summary = summarize(
+    summary = summarize_reviews(
         build_review(liked=("Pho",), disliked=("Pie",), worked="pho (rich)", skip="pie (cold)")
     )
 
@@ -104,7 +106,7 @@ def test_one_note_is_quoted_at_most():
 
 
 def test_latest_verdict_in_minority_is_qualified():
-    summary = summarize(
+    summary = summarize_reviews(
         *(build_review(age_days=days, disliked=("Pho",)) for days in (1, 2)),
         *(build_review(age_days=days, liked=("Pho",)) for days in (3, 4, 5)),
     )

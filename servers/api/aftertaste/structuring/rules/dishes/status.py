@@ -42,7 +42,7 @@ def is_absent(transcript: Transcript, mention: Phrase) -> bool:
         return not is_new_subject and not governor.has_tag(*OPINION_TAGS)
     if governor.key == "not" and not transcript.is_preceded_by(lead_start, Tag.EXCEPTION):
         return not is_subject(mention)
-    return _is_eaten_by_stranger(transcript, governor) or _has_absence_after(transcript, mention)
+    return _is_eaten_by_other_diner(transcript, governor) or _has_absence_after(transcript, mention)
 
 
 def is_accompaniment(transcript: Transcript, previous: Phrase, mention: Phrase) -> bool:
@@ -142,7 +142,7 @@ def _is_predicate_noun(previous: Phrase, mention: Phrase) -> bool:
     return has_article and adjective.has_tag(*OPINION_TAGS) and is_about_previous
 
 
-def _is_eaten_by_stranger(transcript: Transcript, verb: Phrase) -> bool:
+def _is_eaten_by_other_diner(transcript: Transcript, verb: Phrase) -> bool:
     return (
         verb.has_tag(Tag.EATEN)
         and not verb.find_previous().has_tag(Tag.SUBJECT_PRONOUN)

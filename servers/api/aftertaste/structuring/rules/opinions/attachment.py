@@ -147,7 +147,7 @@ class _Walker:
             return
         if self._transcript.is_preceded_by(find_lead_start(mention), Tag.EXCEPTION):
             verdict = OPPOSITE_VERDICTS[last.verdict]
-        elif self._groups[mention][0] is mention and _is_likewise(self._transcript, mention):
+        elif self._groups[mention][0] is mention and _repeats_verdict(self._transcript, mention):
             verdict = last.verdict
         else:
             return
@@ -169,7 +169,7 @@ def _is_rejected_alternative(mention: Phrase) -> bool:
     return governor.key == "not" or governor.find_previous().key in ("instead", "rather")
 
 
-def _is_likewise(transcript: Transcript, mention: Phrase) -> bool:
+def _repeats_verdict(transcript: Transcript, mention: Phrase) -> bool:
     """Recognize "so was [the soup]", "[the soup] too" and a final "and [the soup]"."""
     is_last = mention.find_next(across=Boundary.COMMA) is NO_PHRASE
     return find_copula(mention) is NO_PHRASE and (

@@ -81,8 +81,8 @@ def _is_bad_predicate(phrase: Phrase) -> bool:
         return filler.has_tag(*MENTION_TAGS) and not is_subject(filler)
     if phrase.key in ("like", "of"):
         complement = phrase.find_next(Tag.DETERMINER, *DEGREE_TAGS)
-        harmless_tags = (Tag.PERSON, Tag.NUMBER, Tag.RATING, *OPINION_TAGS)
-        return complement is not NO_PHRASE and not complement.has_tag(*harmless_tags)
+        non_complaint_tags = (Tag.PERSON, Tag.NUMBER, Tag.RATING, *OPINION_TAGS)
+        return complement is not NO_PHRASE and not complement.has_tag(*non_complaint_tags)
     return phrase.has_tag(Tag.BAD_PREDICATE) and not phrase.find_next(Tag.AND).has_tag(*PRAISE_TAGS)
 
 

@@ -118,7 +118,7 @@ def _rank_candidate(
     """Order candidates by how deliberately each rates the visit. The later one wins a tie."""
     phrase = candidate.phrase
     previous = phrase.find_previous(Tag.ADVERB)
-    is_in_passing = phrase.find_next().has_tag(Tag.TOPIC_MENTION) or (
+    is_incidental = phrase.find_next().has_tag(Tag.TOPIC_MENTION) or (
         previous.has_tag(Tag.PREPOSITION, Tag.COPULA, Tag.VERB, Tag.DETERMINER)
         and not transcript.is_preceded_by(phrase.start, Tag.RATING_BEFORE)
     )
@@ -127,7 +127,7 @@ def _rank_candidate(
         _is_marked_overall(transcript, phrase, candidate.nearby_dish),
         candidate.nearby_dish is NO_PHRASE,
         candidate.is_explicit or is_announced,
-        not is_in_passing,
+        not is_incidental,
         phrase.start,
     )
 

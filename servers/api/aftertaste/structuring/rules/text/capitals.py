@@ -2,6 +2,7 @@
 
 import re
 
+from aftertaste.capitalization import capitalize_first_letter
 from aftertaste.structuring.rules.text.tags import Tag
 from aftertaste.structuring.word_lists import read_entries, read_sections
 
@@ -13,10 +14,6 @@ GIVEN_NAMES = frozenset(read_sections("visit_cues.txt")[Tag.GIVEN_NAME])
 # Without "my" or "the" before them, these are used as names.
 FAMILY_TITLES = frozenset(read_entries("spellings/family_titles.txt"))
 WORD_PATTERN = re.compile(r"[^\W\d_]+")
-
-
-def capitalize_first_letter(text: str) -> str:
-    return text[:1].upper() + text[1:]
 
 
 def respell_proper_words(text: str) -> str:
