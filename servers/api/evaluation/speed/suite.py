@@ -1,12 +1,12 @@
 """The speed suite. It starts its own server with two workers, and needs an idle machine."""
 
-import resource
 import statistics
 import sys
 import time
 from collections.abc import Callable, Sequence
 from functools import partial
 from itertools import cycle
+from pathlib import Path
 
 import numpy as np
 
@@ -32,7 +32,6 @@ TYPICAL_VOCABULARY_SIZE = 50
 NOISE_SNR_DECIBELS = 10
 # Lets the workers finish clearing the previous request's vocabulary.
 REST_SECONDS = 1
-MAX_RSS_BYTES_PER_UNIT = 1 if sys.platform == "darwin" else 1024
 
 
 def run_suite(options: SuiteOptions) -> None:
@@ -64,8 +63,15 @@ def run_suite(options: SuiteOptions) -> None:
             )
         report_request(server, "20 s note, 500 names", short_note, all_names, SHORT_NOTE_RUN_COUNT)
         report_request(server, "5-minute note in noise", noisy_note, names, 1)
-    peak_bytes = resource.getrusage(resource.RUSAGE_CHILDREN).ru_maxrss * MAX_RSS_BYTES_PER_UNIT
-    print(f"Peak memory of the largest server process: {peak_bytes / 1e6:.0f} MB")
+        if sys.platform == "linux":
+            peak_bytes = max(read_peak_bytes(process.pid) for process in server.list_processes())
+            print(f"Peak memory of the largest server process: {peak_bytes / 1e6:.0f} MB")
+
+
+def read_peak_bytes(process_id: int) -> int:
+    """Read the peak resident size. `getrusage` would include this process's size at the fork."""
+    status = Path(f"/proc/{process_id}/status").read_text()
+    return 1024 * int(status.partition("VmHWM:")[2].split()[0])
 
 
 def synthesize_long_note(texts: Sequence[str]) -> Samples:
