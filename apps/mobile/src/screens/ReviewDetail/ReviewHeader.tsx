@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/ChipRow';
-import { ChoiceChip } from '../../components/ChoiceChip';
 import { getNamePreset } from '../../components/getNamePreset';
 import { Icon } from '../../components/Icon';
 import { KindCaption } from '../../components/KindCaption';
 import { joinDetails, kindLabels } from '../../components/labels';
+import { PersonChip } from '../../components/PersonChip';
 import { PressableArea } from '../../components/PressableArea';
 import { SectionHeading } from '../../components/SectionHeading';
 import { StarRow } from '../../components/StarRow';
@@ -45,13 +45,7 @@ export function ReviewHeader({ review }: { review: Review }) {
           <SectionHeading>Who it was for</SectionHeading>
           <ChipRow>
             {people.map(({ personKey, name }) => (
-              <ChoiceChip
-                key={personKey}
-                label={name}
-                icon="person"
-                iconColor="iconMuted"
-                onPress={() => navigation.navigate('Person', { personKey })}
-              />
+              <PersonChip key={personKey} personKey={personKey} name={name} />
             ))}
           </ChipRow>
         </View>

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/ChipRow';
 import { ChoiceChip } from '../../components/ChoiceChip';
+import { PersonChip } from '../../components/PersonChip';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { RestaurantListing } from '../../domain/types';
 import { usePeople } from '../../hooks/people';
@@ -38,7 +38,6 @@ function SuggestionSection({ title, children }: { title: string; children: React
 
 /** What Search offers before anything is typed, all from the user's own notebook. */
 export function SearchSuggestions({ onSearch }: { onSearch: (text: string) => void }) {
-  const navigation = useNavigation();
   const people = usePeople(PERSON_COUNT).data;
   const restaurants = useRecentRestaurants(RESTAURANT_COUNT).data;
   if (!people || !restaurants) {
@@ -48,13 +47,7 @@ export function SearchSuggestions({ onSearch }: { onSearch: (text: string) => vo
     <View style={styles.sections}>
       <SuggestionSection title="Who likes what">
         {people.map(({ personKey, name }) => (
-          <ChoiceChip
-            key={personKey}
-            label={name}
-            icon="person"
-            iconColor="iconMuted"
-            onPress={() => navigation.navigate('Person', { personKey })}
-          />
+          <PersonChip key={personKey} personKey={personKey} name={name} />
         ))}
       </SuggestionSection>
       <SuggestionSection title="Dishes you liked lately">
