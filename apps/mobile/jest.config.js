@@ -19,4 +19,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')}))`],
   testTimeout: 60_000,
+  // WebAssembly memory never shrinks, so a worker that has opened many databases is replaced.
+  workerIdleMemoryLimit: '1GB',
 };
