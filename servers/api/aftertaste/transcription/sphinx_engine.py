@@ -61,13 +61,13 @@ class SphinxTranscriptionEngine:
         # One waiting job keeps the workers busy, and other requests queue behind that one only.
         job_limit = asyncio.Semaphore(self._pool.size + 1)
 
-        async def recognize(cepstra: Frames, frame_offset: int) -> list[RecognizedWord]:
+        async def run_segment_job(cepstra: Frames, frame_offset: int) -> list[RecognizedWord]:
             async with job_limit:
                 job = partial(recognize_segment, cepstra, frame_offset, profile)
                 return await self._pool.run_job(job)
 
         frame_offsets = accumulate(map(len, segments), initial=0)
-        tasks = list(map(asyncio.create_task, map(recognize, segments, frame_offsets)))
+        tasks = list(map(asyncio.create_task, map(run_segment_job, segments, frame_offsets)))
         try:
             return [word for words in await asyncio.gather(*tasks) for word in words]
         finally:

@@ -14,7 +14,7 @@ from evaluation.scoring import describe_errors, score_case, summarize_scores
 from evaluation.speech.recordings import VOICES, encode_m4a, synthesize_speech
 from evaluation.speech.transcribers import Transcriber, transcribe_with_api, transcribe_with_stock
 from evaluation.suite_options import SuiteOptions
-from evaluation.text.cases import load_shared_spoken_cases, load_spoken_cases
+from evaluation.text.cases import load_external_spoken_cases, load_spoken_cases
 
 OWN_NOTE_COUNT = 20
 # The stock decoder is slow, so it hears every fourth recording, which rotates the voices.
@@ -33,7 +33,7 @@ def run_suite(options: SuiteOptions) -> None:
     own_cases = load_spoken_cases(options.split)
     note_sets = {"own notes": own_cases[:: max(1, len(own_cases) // OWN_NOTE_COUNT)]}
     if options.data_directory:
-        note_sets["external notes"] = load_shared_spoken_cases(
+        note_sets["external notes"] = load_external_spoken_cases(
             options.data_directory, options.split
         )
     transcribe = partial(transcribe_with_api, options.client)

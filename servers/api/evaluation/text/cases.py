@@ -21,7 +21,7 @@ def load_varied_cases() -> list[ReviewCase]:
     return [ReviewCase.model_validate_json(line) for line in lines]
 
 
-def load_shared_spoken_cases(data_directory: Path, split: Split) -> list[ReviewCase]:
+def load_external_spoken_cases(data_directory: Path, split: Split) -> list[ReviewCase]:
     """Load the notes of `spoken-reviews.jsonl`. Those with an even id are held out."""
     lines = _read_lines(data_directory / "spoken-reviews.jsonl")
     cases = [ReviewCase.model_validate_json(line) for line in lines]

@@ -13,7 +13,7 @@ from evaluation.scoring import (
 )
 from evaluation.suite_options import SuiteOptions
 from evaluation.text.cases import (
-    load_shared_spoken_cases,
+    load_external_spoken_cases,
     load_spoken_cases,
     load_varied_cases,
     load_written_cases,
@@ -28,7 +28,7 @@ def run_suite(options: SuiteOptions) -> None:
     if options.split == "held-out":
         spoken_sets["varied notes"] = load_varied_cases()
     if options.data_directory:
-        spoken_sets["external notes"] = load_shared_spoken_cases(
+        spoken_sets["external notes"] = load_external_spoken_cases(
             options.data_directory, options.split
         )
 

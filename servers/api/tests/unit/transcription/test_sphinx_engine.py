@@ -53,12 +53,12 @@ async def start_request(pool):
     engine = SphinxTranscriptionEngine(pool)
     tasks = []
 
-    async def start(audio):
+    async def start_transcription(audio):
         tasks.append(asyncio.create_task(engine.transcribe_audio(audio, [])))
         await run_ready_tasks()
         return tasks[-1]
 
-    yield start
+    yield start_transcription
     for task in tasks:
         task.cancel()
     await asyncio.gather(*tasks, return_exceptions=True)
