@@ -79,6 +79,22 @@ def test_ignores_another_restaurant(parse_text, transcript):
     assert parse_text(transcript, known_restaurants=["Korvo", "Okapi"]).restaurant_name == "Okapi"
 
 
+@pytest.mark.parametrize("opening", ["Team meeting at", "Just drove home from"])
+def test_accepts_a_known_name_after_a_location_cue(parse_text, opening):
+    review = parse_text(f"{opening} Okapi, the soup was good.", known_restaurants=["Okapi"])
+    assert review.restaurant_name == "Okapi"
+
+
+@pytest.mark.parametrize("opening", ["After the match at", "On the way from"])
+def test_ignores_a_new_name_after_a_location_cue(parse_text, opening):
+    assert parse_text(f"{opening} Korvo Park, the soup was good.").restaurant_name is None
+
+
+def test_finds_a_name_after_takeaway_split_by_the_recognizer(parse_text):
+    review = parse_text("Take a way from Velvet Heron, the soup was good.")
+    assert review.restaurant_name == "Velvet Heron"
+
+
 def test_a_known_name_that_is_an_ordinary_word_needs_context(parse_text):
     review = parse_text("I took the soup home and it was good.", known_restaurants=["Home"])
     assert review.restaurant_name is None

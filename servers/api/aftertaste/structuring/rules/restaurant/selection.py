@@ -59,7 +59,7 @@ def _choose_candidate(
         for candidate in candidates
         if (score := candidate.score + score_context(transcript, candidate.span, rating_starts))
         >= MIN_SCORE
-        and not _is_other_restaurant(transcript, candidate.span)
+        and not _is_other_name(transcript, candidate)
     }
     last_start = max((candidate.span.start for candidate in scores), default=0)
 
@@ -83,22 +83,25 @@ def _choose_uncased_name(
 ) -> NameCandidate | None:
     """Find a name without capitals, or one that extends `partial`: "Cedar [and sumac]"."""
     span = find_uncased_name(transcript, rating_spans)
-    if span is None or _is_other_restaurant(transcript, span):
+    if span is None or (partial and not set(partial.span.indexes) < set(span.indexes)):
         return partial
-    if partial and not set(partial.span.indexes) < set(span.indexes):
-        return partial
-    return NameCandidate(span, MIN_SCORE)
+    candidate = NameCandidate(span, MIN_SCORE)
+    return partial if _is_other_name(transcript, candidate) else candidate
 
 
-def _is_other_restaurant(transcript: Transcript, span: Span) -> bool:
-    start = transcript.include_article(span.start)
-    if transcript.is_followed_by(span.end, Tag.OTHER_NAME_AFTER):
+def _is_other_name(transcript: Transcript, candidate: NameCandidate) -> bool:
+    """Recognize a restaurant that is not under review, and a location that is no restaurant."""
+    start = transcript.include_article(candidate.span.start)
+    if transcript.is_followed_by(candidate.span.end, Tag.OTHER_NAME_AFTER):
         return True
-    if not transcript.is_preceded_by(start, Tag.OTHER_NAME_BEFORE):
+    cue_tags = [Tag.OTHER_NAME_BEFORE]
+    if not candidate.known_name:
+        cue_tags.append(Tag.LOCATION_BEFORE)
+    if not transcript.is_preceded_by(start, *cue_tags):
         return False
     # The longer cue decides: "stopped by" names this restaurant, and "by" a neighbor.
-    longest_start = transcript.find_start(start, Tag.NAME_BEFORE, Tag.OTHER_NAME_BEFORE)
-    return longest_start == transcript.find_start(start, Tag.OTHER_NAME_BEFORE)
+    longest_start = transcript.find_start(start, Tag.NAME_BEFORE, *cue_tags)
+    return longest_start == transcript.find_start(start, *cue_tags)
 
 
 def _is_corrected(transcript: Transcript, span: Span) -> bool:

@@ -105,6 +105,7 @@ class Tag(StrEnum):
     WEAK_NAME_BEFORE = auto()
     NAME_AFTER = auto()
     OTHER_NAME_BEFORE = auto()
+    LOCATION_BEFORE = auto()
     OTHER_NAME_AFTER = auto()
     PERSON_BEFORE = auto()
     VENUE = auto()
