@@ -25,6 +25,7 @@ SMALL_NUMBERS = (
     "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen", "nineteen",
 )  # fmt: skip
 TENS = ("twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety")
+POSSESSIVE_PATTERN = re.compile(r"[a-z]['’]s$", re.IGNORECASE)
 SPOKEN_ABBREVIATIONS = {"mr": "mister", "mrs": "missus", "st": "street", "bbq": "barbecue"}
 
 
@@ -45,8 +46,14 @@ def spell_number(digits: str) -> list[str]:
 def split_spoken_words(name: str) -> list[str]:
     """Return the words said for `name`, leaving out those in scripts other than Latin."""
     words: list[str] = []
-    for part in re.findall(r"[a-z]+|[0-9]+", build_name_key(re.sub(r"[&+]", " and ", name))):
-        words += spell_number(part) if part.isdigit() else [SPOKEN_ABBREVIATIONS.get(part, part)]
+    for written_word in re.sub(r"[&+]", " and ", name).split():
+        parts = re.findall(r"[a-z]+|[0-9]+", build_name_key(written_word))
+        # A name key drops the apostrophe, but "Mo's" is not pronounced like "mos".
+        if parts and POSSESSIVE_PATTERN.search(written_word):
+            parts[-1] = f"{parts[-1].removesuffix('s')}'s"
+        for part in parts:
+            is_number = part.isdigit()
+            words += spell_number(part) if is_number else [SPOKEN_ABBREVIATIONS.get(part, part)]
     return words
 
 
@@ -93,7 +100,7 @@ class Pronouncer:
         english_phones = guess_english_phones(letters, self._letter_rules)
         if has_entry:
             return [english_phones]
-        # A name key has no apostrophe, so a final "s" may be a possessive.
+        # A final "s" may be a possessive, with or without its apostrophe.
         if letters.endswith("s"):
             return [english_phones, append_s_suffix(guess_loanword_phones(letters[:-1]))]
         return [english_phones, guess_loanword_phones(letters)]

@@ -49,6 +49,11 @@ def test_pronounces_a_name(pronouncer, name, expected_phones):
     assert expected_phones in pronouncer.pronounce_name(name)
 
 
+@pytest.mark.parametrize("name", ["Mo's", "MO’S"])
+def test_possessive_is_pronounced_from_its_stem(pronouncer, name):
+    assert pronouncer.pronounce_name(name) == ["M OW Z"]
+
+
 def test_name_in_another_script_has_no_pronunciation(pronouncer):
     assert pronouncer.pronounce_name("ร้านอาหาร") == []
 
