@@ -8,7 +8,7 @@ import { runNotebookTransaction } from './runNotebookTransaction';
 import type { Database, RestaurantTable } from './schema';
 import { writeRestaurantTombstone, writeReviewTombstone } from './tombstones';
 import { deleteUnsavedEdit, renameRestaurantInUnsavedInputs } from './unsavedInput';
-import { buildNextVersion } from './versions';
+import { buildNextVersion, REPAIR_VERSION } from './versions';
 
 type RestaurantRow = Selectable<RestaurantTable>;
 
@@ -85,14 +85,9 @@ export async function moveReviews(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  // `updatedAt` is kept, so that the move loses to an edit or a deletion on another device.
   await transaction
     .updateTable('review')
-    .set((builder) => ({
-      restaurantId: targetId,
-      repairCount: builder('repairCount', '+', 1),
-      writerId: null,
-    }))
+    .set({ restaurantId: targetId, ...REPAIR_VERSION })
     .where('restaurantId', '=', sourceId)
     .where('deleted', '=', 0)
     .execute();

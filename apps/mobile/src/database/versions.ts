@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Timestamp } from '../domain/types';
 import type { RecordVersion } from './schema';
 
@@ -7,3 +9,9 @@ export function buildNextVersion(previousUpdatedAt?: Timestamp): RecordVersion {
   const updatedAt = new Date(Math.max(Date.now(), earliestMs)).toISOString();
   return { updatedAt, repairCount: 0, writerId: null };
 }
+
+/**
+ * A repair keeps `updatedAt`, so it replaces the version that it repaired and loses to every edit
+ * or deletion that the user makes on another device.
+ */
+export const REPAIR_VERSION = { repairCount: sql<number>`repairCount + 1`, writerId: null };

@@ -1,19 +1,12 @@
-import { sql } from 'kysely';
 import { v4 as createUuid } from 'uuid';
 
 import { moveReviews } from '../../database/restaurantWrites';
 import type { Database } from '../../database/schema';
 import { writeRestaurantTombstone } from '../../database/tombstones';
-import { buildNextVersion } from '../../database/versions';
+import { buildNextVersion, REPAIR_VERSION } from '../../database/versions';
 import { buildNameKey } from '../../domain/nameKey';
 import { mergeKinds } from '../../domain/restaurants';
 import type { RestaurantKind } from '../../domain/types';
-
-/**
- * A repair keeps `updatedAt`, so it replaces the version that it repaired and loses to every edit
- * or deletion that the user makes on another device.
- */
-const REPAIR_VERSION = { repairCount: sql<number>`repairCount + 1`, writerId: null };
 
 function selectLiveRestaurants(transaction: Database, nameKey: string) {
   return transaction
