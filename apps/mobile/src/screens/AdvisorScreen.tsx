@@ -1,15 +1,14 @@
-import { Button } from '../components/Button';
 import { PageHeader } from '../components/PageHeader';
 import { QueryFallback } from '../components/QueryFallback';
+import { RecordMealButton } from '../components/RecordMealButton';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
 import { useAdvisorMessages } from '../hooks/advisorMessages';
 import { useAdvisorContext } from '../hooks/advisorQuestion';
-import type { TabScreenProps } from '../navigation/routes';
 import { NO_REVIEWS_MESSAGE } from './Advisor/advisorText';
 import { AdvisorChat } from './Advisor/AdvisorChat';
 
-export function AdvisorScreen({ navigation }: TabScreenProps<'Advisor'>) {
+export function AdvisorScreen() {
   const contextQuery = useAdvisorContext();
   const messagesQuery = useAdvisorMessages();
   const context = contextQuery.data;
@@ -27,11 +26,7 @@ export function AdvisorScreen({ navigation }: TabScreenProps<'Advisor'>) {
           title={NO_REVIEWS_MESSAGE}
           message="Then ask where to eat, what to reorder and what to avoid. Every answer comes from your own meals."
         >
-          <Button
-            label="Record a meal"
-            icon="microphone"
-            onPress={() => navigation.navigate('Record', {})}
-          />
+          <RecordMealButton />
         </StateView>
       ) : (
         <QueryFallback query={context ? messagesQuery : contextQuery} />

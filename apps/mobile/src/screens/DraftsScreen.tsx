@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
-import { Button } from '../components/Button';
 import { DetailBar } from '../components/DetailBar';
 import { PageIntroduction } from '../components/PageIntroduction';
 import { QueryFallback } from '../components/QueryFallback';
+import { RecordMealButton } from '../components/RecordMealButton';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { StateView } from '../components/StateView';
 import { useDrafts } from '../hooks/drafts';
-import type { StackScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 import { DraftCard } from './Drafts/DraftCard';
 
-export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
+export function DraftsScreen() {
   const draftsQuery = useDrafts();
   const drafts = draftsQuery.data;
 
@@ -27,11 +26,7 @@ export function DraftsScreen({ navigation }: StackScreenProps<'Drafts'>) {
           title="No drafts waiting"
           message="Voice notes wait here until you save them as reviews."
         >
-          <Button
-            label="Record a meal"
-            icon="microphone"
-            onPress={() => navigation.navigate('Record', {})}
-          />
+          <RecordMealButton />
         </StateView>
       );
     }

@@ -4,20 +4,20 @@ import { Button } from '../components/Button';
 import { formatCount } from '../components/labels';
 import { PageHeader } from '../components/PageHeader';
 import { QueryFallback } from '../components/QueryFallback';
+import { RecordMealButton } from '../components/RecordMealButton';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { SearchField } from '../components/SearchField';
 import { StateView } from '../components/StateView';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { MAX_NAME_LENGTH } from '../domain/limits';
 import { useRestaurantCounts } from '../hooks/restaurants';
-import type { TabScreenProps } from '../navigation/routes';
 import { spacing, useIsLargeText } from '../theme';
 import { ResultList } from './Search/ResultList';
 import { buildSearchItems, countMatches } from './Search/searchItems';
 import { SearchSuggestions } from './Search/SearchSuggestions';
 import { useSearchState } from './Search/useSearchState';
 
-export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
+export function SearchScreen() {
   const isLargeText = useIsLargeText();
   const countsQuery = useRestaurantCounts(false);
   const { text, changeText, searchedText, resultsQuery, limits, increaseGroupLimit } =
@@ -37,11 +37,7 @@ export function SearchScreen({ navigation }: TabScreenProps<'Search'>) {
           title="Nothing to search yet"
           message="Once you’ve saved a meal, find any restaurant, dish, person or note here."
         >
-          <Button
-            label="Record a meal"
-            icon="microphone"
-            onPress={() => navigation.navigate('Record', {})}
-          />
+          <RecordMealButton />
         </StateView>
       );
     }
